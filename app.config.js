@@ -1,0 +1,43 @@
+const path = require('node:path');
+
+const BUNDLE_IDENTIFIER = 'app.duskdial.player';
+
+/** Absolute, because the Expo project in dev/ reuses this configuration. */
+function getAssetPath(relativePath) {
+  return path.join(__dirname, 'assets', relativePath);
+}
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Duskdial',
+  slug: 'duskdial',
+  scheme: 'duskdial',
+  version: require('./package.json').version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: '#0C0E14',
+  icon: getAssetPath('images/icon.png'),
+  ios: {
+    bundleIdentifier: BUNDLE_IDENTIFIER,
+    infoPlist: {
+      UIFileSharingEnabled: true,
+      LSSupportsOpeningDocumentsInPlace: true,
+    },
+  },
+  android: {
+    package: BUNDLE_IDENTIFIER,
+    adaptiveIcon: {
+      foregroundImage: getAssetPath('images/adaptive-icon.png'),
+      backgroundColor: '#2A1D48',
+    },
+  },
+  plugins: [
+    'expo-router',
+    [
+      'expo-splash-screen',
+      { image: getAssetPath('images/splash.png'), imageWidth: 180, backgroundColor: '#0C0E14' },
+    ],
+    'react-native-audio-api',
+  ],
+};
