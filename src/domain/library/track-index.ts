@@ -1,0 +1,80 @@
+import { foldText, getIdentityKey, getSortKey } from '@/domain/text/normalize';
+import type { Track } from '@/domain/track';
+
+import { type Album, getPrimaryArtist } from './albums';
+import { ALL_SONGS, type CollectionIdentity, IMPORTED_FOLDER } from './collection';
+
+// Sorts before every character of a name, so that a shorter field sorts first.
+const FIELD_SEPARATOR = '\u0001';
+
+/** Values derived from a track's tags, stored beside it for SQL to group, sort and search by. */
+export interface TrackIndex {
+  artistId: string;
+  genreId: string;
+  albumKey: string;
+  titleSortKey: string;
+  folderSortKey: string;
+  searchText: string;
+}
+
+/** Numbered files keep the order that the user gave them; others follow their albums. */
+function getFolderSortKey(track: Track): string {
+  const isNumberedFile = track.folder !== IMPORTED_FOLDER && /^\d/.test(track.fileName);
+  const albumFields = [track.album, `${track.discNumber ?? 1}`, `${track.trackNumber ?? 0}`];
+  const fields = [track.folder, ...(isNumberedFile ? [] : albumFields), track.fileName];
+  return getSortKey(fields.join(FIELD_SEPARATOR));
+}
+
+export function getTrackIndex(track: Track): TrackIndex {
+  return {
+    artistId: getIdentityKey(getPrimaryArtist(track)),
+    genreId: getIdentityKey(track.genre),
+    albumKey: getIdentityKey(track.album),
+    titleSortKey: getSortKey(track.title),
+    folderSortKey: getFolderSortKey(track),
+    searchText: foldText([track.title, track.artist, track.album, track.albumArtist].join(' ')),
+  };
+}
+
+function createNamedCollection(kind: 'artist' | 'genre', title: string): CollectionIdentity {
+  return { kind, id: getIdentityKey(title), parentId: '', title, subtitle: '' };
+}
+
+/** Returns `folder` and each of its ancestors. */
+function getFolderCollections(folder: string): CollectionIdentity[] {
+  const segments = folder.split('/').filter(Boolean);
+  return segments.map((title, index) => ({
+    kind: 'folder',
+    id: segments.slice(0, index + 1).join('/'),
+    parentId: segments.slice(0, index).join('/'),
+    title,
+    subtitle: '',
+  }));
+}
+
+/** Returns the collections that a track belongs to regardless of other tracks. */
+export function getTrackCollections(
+  track: Pick<Track, 'folder' | 'artist' | 'genre'>,
+): CollectionIdentity[] {
+  return [
+    ALL_SONGS,
+    ...getFolderCollections(track.folder),
+    createNamedCollection('artist', getPrimaryArtist(track)),
+    ...(track.genre ? [createNamedCollection('genre', track.genre)] : []),
+  ];
+}
+
+/** Returns the collections of an album and of its artist. */
+export function getAlbumCollections(album: Album): CollectionIdentity[] {
+  const artist = createNamedCollection('artist', album.artist);
+  return [
+    {
+      kind: 'album',
+      id: album.id,
+      parentId: artist.id,
+      title: album.title,
+      subtitle: album.artist,
+    },
+    artist,
+  ];
+}

@@ -1,0 +1,27 @@
+import type { AudioOutput } from './audio/audio-output';
+import type { AudioSourceFactory } from './audio/audio-source';
+import type { Database } from './database/database';
+import type { FilePicker } from './files/file-picker';
+import type { FileStorage } from './files/file-storage';
+import type { KeyValueStorage } from './key-value/key-value-storage';
+import type { AppLifecycle } from './lifecycle/app-lifecycle';
+import type { Logger } from './logging/logger';
+import type { NetworkMonitor } from './network/network-monitor';
+import type { Scheduler } from './scheduler/scheduler';
+
+/** Everything that the app needs from its platform. An entry point passes it to registerApp. */
+export interface AppServices {
+  appLifecycle: AppLifecycle;
+  audioOutput: AudioOutput;
+  audioSourceFactory: AudioSourceFactory;
+  /** Holds only what can be recreated. The system may empty it. */
+  cacheStorage: FileStorage;
+  database: Database;
+  filePicker: FilePicker;
+  /** Holds imports, downloads and artwork. */
+  fileStorage: FileStorage;
+  keyValueStorage: KeyValueStorage;
+  logger: Logger;
+  networkMonitor: NetworkMonitor;
+  scheduler: Scheduler;
+}

@@ -1,0 +1,40 @@
+import type { AudioParam, BaseAudioContext } from 'react-native-audio-api';
+
+// A running setValueCurveAtTime cannot be cancelled, so the curve is built from linear ramps.
+const FADE_SEGMENT_COUNT = 16;
+
+export interface Fade {
+  direction: 'in' | 'out';
+  startTime: number;
+  endTime: number;
+  peakGain: number;
+}
+
+/** A fade-in and a fade-out over the same interval sum to constant power. */
+export function scheduleEqualPowerFade(gain: AudioParam, fade: Fade): void {
+  const { direction, startTime, endTime, peakGain } = fade;
+  const getLevel = direction === 'in' ? Math.sin : Math.cos;
+  gain.setValueAtTime(peakGain * getLevel(0), startTime);
+  for (let segmentIndex = 1; segmentIndex <= FADE_SEGMENT_COUNT; segmentIndex++) {
+    const progress = segmentIndex / FADE_SEGMENT_COUNT;
+    gain.linearRampToValueAtTime(
+      peakGain * getLevel((progress * Math.PI) / 2),
+      startTime + progress * (endTime - startTime),
+    );
+  }
+}
+
+/** Replaces the parameter's automation with a linear ramp from its present value. */
+export function rampToValue(
+  context: BaseAudioContext,
+  parameter: AudioParam,
+  value: number,
+  durationSec: number,
+): void {
+  const { currentTime } = context;
+  const startValue = parameter.value;
+  // cancelScheduledValues would jump back to where a running ramp started.
+  parameter.cancelAndHoldAtTime(currentTime);
+  parameter.setValueAtTime(startValue, currentTime);
+  parameter.linearRampToValueAtTime(value, currentTime + durationSec);
+}

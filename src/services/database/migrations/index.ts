@@ -1,0 +1,5 @@
+import { CREATE_LIBRARY } from './001-library';
+import { CREATE_QUEUE } from './002-queue';
+
+/** `PRAGMA user_version` counts the applied entries. Append only: a released entry never changes. */
+export const MIGRATIONS: readonly string[] = [CREATE_LIBRARY, CREATE_QUEUE];

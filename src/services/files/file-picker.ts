@@ -1,0 +1,16 @@
+import type { PickedFile, SelectionKind } from '@/domain/import/import-plan';
+
+export interface FileSelection {
+  kind: SelectionKind;
+  files: PickedFile[];
+  /** Called when the import ends, with the files whose content is now in the library. */
+  release?(storedFiles: PickedFile[]): Promise<void>;
+}
+
+/** A pick resolves to null if the user cancels it. */
+export interface FilePicker {
+  pickFiles(): Promise<FileSelection | null>;
+  pickDirectory(): Promise<FileSelection | null>;
+  /** Returns the files that a computer has copied to the app, on platforms that allow it. */
+  listSharedFiles(): Promise<FileSelection | null>;
+}

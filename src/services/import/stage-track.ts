@@ -1,0 +1,136 @@
+import compact from 'lodash/compact';
+import { nanoid } from 'nanoid/non-secure';
+
+import { ImportError, MAX_IMPORT_BYTE_COUNT } from '@/domain/import/import-error';
+import type { ImportTask, PickedFile } from '@/domain/import/import-plan';
+import { interpretTags } from '@/domain/import/interpret-tags';
+import { NEW_TRACK_DEFAULTS, type Track } from '@/domain/track';
+import type { AppServices } from '@/services/app-services';
+import { type FileStorage, readStoredFile } from '@/services/files/file-storage';
+import { createStagingPath, type StagedFile } from '@/services/library/library-storage';
+import { selectLocalTracksByHash } from '@/services/library/track-repository';
+import { readMetadata } from '@/services/metadata/read-metadata';
+
+import { MAX_COVER_BYTE_COUNT, readPickedFile, stageArtwork } from './stage-artwork';
+
+const TRACK_DIRECTORY = 'tracks';
+const TRACK_ID_LENGTH = 12;
+/** Left free for the database, artwork and the system. */
+const RESERVED_BYTE_COUNT = 50_000_000;
+
+export type ImportServices = Pick<AppServices, 'database' | 'fileStorage' | 'scheduler' | 'logger'>;
+
+export interface StagedImport {
+  file: PickedFile;
+  contentHash: string;
+  stagedFiles: StagedFile[];
+  newTracks: Track[];
+  /** Existing tracks whose file was missing and that this import restores. */
+  restoredTracks: Track[];
+}
+
+export function createTrackId(): string {
+  return nanoid(TRACK_ID_LENGTH);
+}
+
+export async function hasFreeSpace(fileStorage: FileStorage, byteCount: number): Promise<boolean> {
+  return (await fileStorage.getFreeByteCount()) >= byteCount + RESERVED_BYTE_COUNT;
+}
+
+async function copyPickedFile(
+  fileStorage: FileStorage,
+  file: PickedFile,
+  stagingPath: string,
+): Promise<void> {
+  if (file.byteCount === 0) throw new ImportError('empty');
+  if (file.byteCount > MAX_IMPORT_BYTE_COUNT) throw new ImportError('tooLarge');
+  if (!(await hasFreeSpace(fileStorage, file.byteCount))) throw new ImportError('noSpace');
+  try {
+    await fileStorage.copyFile(file.uri, stagingPath);
+  } catch (error) {
+    const reason = (await hasFreeSpace(fileStorage, 0)) ? 'unreadable' : 'noSpace';
+    throw new ImportError(reason, { cause: error });
+  }
+}
+
+/** A cover that cannot be read is no reason to refuse the music. */
+async function readCoverFile(
+  { fileStorage, logger }: ImportServices,
+  coverFile: PickedFile | null,
+): Promise<Uint8Array | null> {
+  if (!coverFile || coverFile.byteCount > MAX_COVER_BYTE_COUNT) return null;
+  try {
+    return await readPickedFile(fileStorage, coverFile);
+  } catch (error) {
+    logger.logError(error);
+    return null;
+  }
+}
+
+async function stageNewTrack(
+  services: ImportServices,
+  { file, coverFile }: ImportTask,
+  stagingPath: string,
+  contentHash: string,
+): Promise<StagedImport> {
+  const { fileStorage, scheduler } = services;
+  const { rawTags, properties, artwork } = await readStoredFile(
+    fileStorage,
+    stagingPath,
+    readMetadata,
+  );
+  const artworkBytes = artwork ?? (await readCoverFile(services, coverFile));
+  const stagedArtwork = artworkBytes && (await stageArtwork(fileStorage, artworkBytes));
+  const track: Track = {
+    ...NEW_TRACK_DEFAULTS,
+    ...interpretTags(rawTags, file),
+    ...properties,
+    id: createTrackId(),
+    source: 'local',
+    uri: `${TRACK_DIRECTORY}/${contentHash}.${properties.format}`,
+    folder: file.folder.normalize('NFC'),
+    fileName: file.name.normalize('NFC'),
+    byteCount: file.byteCount,
+    contentHash,
+    artworkPath: stagedArtwork?.path ?? null,
+    addedAt: scheduler.getCurrentTimeMs(),
+  };
+  const stagedFiles = compact([{ stagingPath, path: track.uri }, stagedArtwork]);
+  return { file, contentHash, stagedFiles, newTracks: [track], restoredTracks: [] };
+}
+
+/**
+ * Copies a file to the staging directory and reads it. Returns null if its content is already in
+ * the library or in `pendingHashes`. Leaves no file behind unless it returns a StagedImport.
+ */
+export async function stageImport(
+  services: ImportServices,
+  task: ImportTask,
+  pendingHashes: readonly string[],
+): Promise<StagedImport | null> {
+  const { database, fileStorage } = services;
+  const stagingPath = createStagingPath();
+  let stagedImport: StagedImport | null = null;
+  try {
+    await copyPickedFile(fileStorage, task.file, stagingPath);
+    const contentHash = await fileStorage.hashFile(stagingPath);
+    if (pendingHashes.includes(contentHash)) return null;
+
+    const existingTracks = await selectLocalTracksByHash(database, contentHash);
+    const existingPath = existingTracks[0]?.uri;
+    if (existingPath === undefined) {
+      stagedImport = await stageNewTrack(services, task, stagingPath, contentHash);
+    } else if (!(await fileStorage.hasFile(existingPath))) {
+      stagedImport = {
+        file: task.file,
+        contentHash,
+        stagedFiles: [{ stagingPath, path: existingPath }],
+        newTracks: [],
+        restoredTracks: existingTracks,
+      };
+    }
+    return stagedImport;
+  } finally {
+    if (!stagedImport) await fileStorage.deleteFile(stagingPath);
+  }
+}

@@ -1,0 +1,100 @@
+// Adds and removes tracks, and keeps albums and collection totals consistent with them.
+import compact from 'lodash/compact';
+import groupBy from 'lodash/groupBy';
+
+import { type AlbumTrack, assignAlbums } from '@/domain/library/albums';
+import type { CollectionIdentity, CollectionReference } from '@/domain/library/collection';
+import {
+  getAlbumCollections,
+  getTrackCollections,
+  getTrackIndex,
+} from '@/domain/library/track-index';
+import { getIdentityKey } from '@/domain/text/normalize';
+import type { Track } from '@/domain/track';
+import type { SqlExecutor } from '@/services/database/database';
+import { insertRows, JSON_VALUES } from '@/services/database/json-sql';
+
+import { insertCollections, refreshCollections } from './collection-repository';
+import { addOrphanCandidates } from './orphan-files';
+
+type ChangedTrack = Pick<Track, 'folder' | 'artist' | 'album' | 'genre'>;
+type DeletedTrack = ChangedTrack & Pick<Track, 'artworkPath'> & { storedPath: string | null };
+
+function selectAlbumReferences(
+  transaction: SqlExecutor,
+  albumKeys: string[],
+): Promise<CollectionReference[]> {
+  return transaction.selectRows(
+    `WITH albumTracks AS (SELECT * FROM libraryTracks WHERE albumKey IN ${JSON_VALUES})
+     SELECT 'album' AS kind, albumId AS id FROM albumTracks
+     UNION SELECT 'artist', albumArtistId FROM albumTracks`,
+    [JSON.stringify(albumKeys)],
+  );
+}
+
+async function reassignAlbums(
+  transaction: SqlExecutor,
+  albumKeys: string[],
+): Promise<CollectionIdentity[]> {
+  const tracks = await transaction.selectRows<AlbumTrack & { albumKey: string }>(
+    `SELECT id, albumKey, album, artist, albumArtist, isCompilation, folder, trackNumber,
+       discNumber, artworkPath
+     FROM libraryTracks WHERE albumKey IN ${JSON_VALUES}`,
+    [JSON.stringify(albumKeys)],
+  );
+  const assignments = Object.values(groupBy(tracks, 'albumKey')).flatMap(assignAlbums);
+  const rows = assignments.map(({ trackId, album }) => [
+    trackId,
+    album.id,
+    getIdentityKey(album.artist),
+  ]);
+  await transaction.executeStatement(
+    `UPDATE tracks SET albumId = value ->> 1, albumArtistId = value ->> 2
+     FROM json_each(?) WHERE tracks.id = value ->> 0`,
+    [JSON.stringify(rows)],
+  );
+  return assignments.flatMap(({ album }) => getAlbumCollections(album));
+}
+
+/** Runs `writeTracks`, then updates every album and collection that `changedTracks` affect. */
+async function applyTrackChange(
+  transaction: SqlExecutor,
+  changedTracks: readonly ChangedTrack[],
+  writeTracks: () => Promise<void>,
+): Promise<void> {
+  const albumKeys = compact([...new Set(changedTracks.map(({ album }) => album))]).map(
+    getIdentityKey,
+  );
+  const previousReferences = await selectAlbumReferences(transaction, albumKeys);
+  await writeTracks();
+  const collections = [
+    ...changedTracks.flatMap(getTrackCollections),
+    ...(await reassignAlbums(transaction, albumKeys)),
+  ];
+  await insertCollections(transaction, collections);
+  await refreshCollections(transaction, [...previousReferences, ...collections]);
+}
+
+export function insertTracks(transaction: SqlExecutor, tracks: readonly Track[]): Promise<void> {
+  const rows = tracks.map((track) => ({ ...track, ...getTrackIndex(track) }));
+  return applyTrackChange(transaction, tracks, () => insertRows(transaction, 'tracks', rows));
+}
+
+/** Run this in LibraryStorage.commitChange, which then deletes the files. */
+export async function deleteTracks(
+  transaction: SqlExecutor,
+  trackIds: readonly string[],
+): Promise<void> {
+  const parameters = [JSON.stringify(trackIds)];
+  const tracks = await transaction.selectRows<DeletedTrack>(
+    `SELECT folder, artist, album, genre, artworkPath,
+       iif(source = 'local' OR downloaded, uri, NULL) AS storedPath
+     FROM tracks WHERE id IN ${JSON_VALUES}`,
+    parameters,
+  );
+  const paths = compact(tracks.flatMap((track) => [track.storedPath, track.artworkPath]));
+  await addOrphanCandidates(transaction, paths);
+  await applyTrackChange(transaction, tracks, () =>
+    transaction.executeStatement(`DELETE FROM tracks WHERE id IN ${JSON_VALUES}`, parameters),
+  );
+}

@@ -1,0 +1,80 @@
+import type { Track } from '@/domain/track';
+import type { SqlExecutor, SqlValue } from '@/services/database/database';
+import { JSON_VALUES } from '@/services/database/json-sql';
+
+type BooleanColumn = 'isCompilation' | 'downloaded' | 'favourite';
+type TrackRow = Omit<Track, BooleanColumn> & Record<BooleanColumn, number>;
+
+/** The fields that no collection or derived column depends on. */
+export type TrackChanges = Partial<
+  Pick<
+    Track,
+    | 'uri'
+    | 'availability'
+    | 'favourite'
+    | 'playCount'
+    | 'lastPlayedAt'
+    | 'cloudKey'
+    | 'downloaded'
+    | 'ownerId'
+  >
+>;
+
+const TRACK_COLUMNS = `
+  id, source, uri, folder, fileName, byteCount, contentHash, artworkPath, addedAt, cloudKey,
+  downloaded, ownerId, availability, favourite, playCount, lastPlayedAt, title, artist, album,
+  albumArtist, isCompilation, genre, year, trackNumber, discNumber, format, durationMs, sampleRate,
+  sampleCount, bitDepth, bitrateKbps`;
+
+export async function selectTracksWhere(
+  executor: SqlExecutor,
+  condition: string,
+  parameters?: SqlValue[],
+): Promise<Track[]> {
+  const rows = await executor.selectRows<TrackRow>(
+    `SELECT ${TRACK_COLUMNS} FROM tracks WHERE ${condition}`,
+    parameters,
+  );
+  return rows.map((row) => ({
+    ...row,
+    isCompilation: Boolean(row.isCompilation),
+    downloaded: Boolean(row.downloaded),
+    favourite: Boolean(row.favourite),
+  }));
+}
+
+/** Returns one entry for each id, in order; null where the track does not exist. */
+export async function selectTracks(
+  executor: SqlExecutor,
+  trackIds: readonly string[],
+): Promise<(Track | null)[]> {
+  const tracks = await selectTracksWhere(executor, `id IN ${JSON_VALUES}`, [
+    JSON.stringify(trackIds),
+  ]);
+  const tracksById = new Map(tracks.map((track) => [track.id, track]));
+  return trackIds.map((trackId) => tracksById.get(trackId) ?? null);
+}
+
+export async function selectTrack(executor: SqlExecutor, trackId: string): Promise<Track | null> {
+  const [track] = await selectTracksWhere(executor, 'id = ?', [trackId]);
+  return track ?? null;
+}
+
+export function selectLocalTracksByHash(
+  executor: SqlExecutor,
+  contentHash: string,
+): Promise<Track[]> {
+  return selectTracksWhere(executor, `contentHash = ? AND source = 'local'`, [contentHash]);
+}
+
+export function updateTrack(
+  executor: SqlExecutor,
+  trackId: string,
+  changes: TrackChanges,
+): Promise<void> {
+  const assignments = Object.keys(changes).map((column) => `${column} = ?1 ->> '${column}'`);
+  return executor.executeStatement(`UPDATE tracks SET ${assignments.join()} WHERE id = ?2`, [
+    JSON.stringify(changes),
+    trackId,
+  ]);
+}

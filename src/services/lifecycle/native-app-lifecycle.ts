@@ -1,0 +1,13 @@
+import { AppState } from 'react-native';
+
+import type { AppLifecycle } from './app-lifecycle';
+
+export const nativeAppLifecycle: AppLifecycle = {
+  isForeground: () => AppState.currentState === 'active',
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+};

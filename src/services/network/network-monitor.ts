@@ -1,0 +1,6 @@
+import type { Unsubscribe } from '@/services/async/emitter';
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state as soon as it is known, then on each change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}

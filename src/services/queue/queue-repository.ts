@@ -1,0 +1,107 @@
+import type { Media, MediaReference } from '@/domain/media';
+import { getListChanges } from '@/domain/ordered-list';
+import { getCurrentItem, type Queue, type QueueItem, type RepeatMode } from '@/domain/queue/queue';
+import type { Station } from '@/domain/station';
+import type { SqlExecutor } from '@/services/database/database';
+import { insertRows, JSON_VALUES, selectJson } from '@/services/database/json-sql';
+import { selectTrack } from '@/services/library/track-repository';
+
+/** What returns after a restart. */
+export interface PlayerSnapshot extends Queue {
+  repeat: RepeatMode;
+  positionMs: number;
+}
+
+interface PlayerStateRow {
+  currentItemId: number | null;
+  nextItemId: number;
+  positionMs: number;
+  repeat: RepeatMode;
+  shuffle: number;
+  shuffleSeed: number;
+}
+
+export async function selectPlayerSnapshot(transaction: SqlExecutor): Promise<PlayerSnapshot> {
+  const [row] = await transaction.selectRows<PlayerStateRow>(
+    'SELECT currentItemId, nextItemId, positionMs, repeat, shuffle, shuffleSeed FROM playerState',
+  );
+  if (!row) throw new Error('Table playerState has no row');
+  const items = await selectJson<QueueItem[]>(
+    transaction,
+    `SELECT json_group_array(json_object(
+       'id', id, 'position', position, 'originalOrder', originalOrder, 'origin', origin,
+       'trackId', trackId, 'stationId', stationId
+     )) AS json
+     FROM (SELECT * FROM queueItems ORDER BY position)`,
+  );
+  const { currentItemId, ...state } = row;
+  const currentIndex = items.findIndex((item) => item.id === currentItemId);
+  return {
+    ...state,
+    items,
+    currentIndex: Math.max(0, currentIndex),
+    positionMs: currentIndex === -1 ? 0 : state.positionMs,
+    shuffle: Boolean(state.shuffle),
+  };
+}
+
+/** Writes only the items that differ from `savedItems`, which must be what the table holds. */
+export async function updatePlayerSnapshot(
+  transaction: SqlExecutor,
+  savedItems: readonly QueueItem[],
+  snapshot: PlayerSnapshot,
+): Promise<void> {
+  const { removedItems, addedItems } = getListChanges(savedItems, snapshot.items);
+  if (removedItems.length > 0) {
+    await transaction.executeStatement(`DELETE FROM queueItems WHERE id IN ${JSON_VALUES}`, [
+      JSON.stringify(removedItems.map(({ id }) => id)),
+    ]);
+  }
+  await insertRows(transaction, 'queueItems', addedItems);
+  await transaction.executeStatement(
+    `UPDATE playerState SET
+       currentItemId = ?, nextItemId = ?, positionMs = ?, repeat = ?, shuffle = ?, shuffleSeed = ?`,
+    [
+      getCurrentItem(snapshot)?.id ?? null,
+      snapshot.nextItemId,
+      snapshot.positionMs,
+      snapshot.repeat,
+      Number(snapshot.shuffle),
+      snapshot.shuffleSeed,
+    ],
+  );
+}
+
+/** A station must be saved before a queue item refers to it. */
+export function saveQueuedStations(
+  executor: SqlExecutor,
+  stations: readonly Station[],
+): Promise<void> {
+  const rows = stations.map((station) => ({
+    stationId: station.stationId,
+    json: JSON.stringify(station),
+  }));
+  return insertRows(executor, 'queuedStations', rows, 'REPLACE');
+}
+
+export function deleteUnqueuedStations(executor: SqlExecutor): Promise<void> {
+  return executor.executeStatement(
+    `DELETE FROM queuedStations
+     WHERE stationId NOT IN (SELECT stationId FROM queueItems WHERE stationId NOT NULL)`,
+  );
+}
+
+export async function selectMedia(
+  executor: SqlExecutor,
+  reference: MediaReference,
+): Promise<Media | null> {
+  if (reference.trackId !== null) {
+    const track = await selectTrack(executor, reference.trackId);
+    return track && { kind: 'track', track };
+  }
+  const [row] = await executor.selectRows<{ json: string }>(
+    'SELECT json FROM queuedStations WHERE stationId = ?',
+    [reference.stationId],
+  );
+  return row ? { kind: 'station', station: JSON.parse(row.json) as Station } : null;
+}

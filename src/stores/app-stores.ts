@@ -1,0 +1,26 @@
+import type { ImportStore } from './import/import-store';
+import type { LibraryQueries } from './library/library-queries';
+import type { NetworkStore } from './network/network-store';
+import type { PositionStore } from './player/player-state';
+import type { PlayerStore } from './player/player-store';
+import type { SettingsStore } from './settings/settings-store';
+import type { StoreContext } from './store-context';
+import type { ToastStore } from './toast/toast-store';
+
+export interface AppStores {
+  importStore: ImportStore;
+  libraryQueries: LibraryQueries;
+  networkStore: NetworkStore;
+  playerStore: PlayerStore;
+  positionStore: PositionStore;
+  settingsStore: SettingsStore;
+  toastStore: ToastStore;
+}
+
+/** The running app. It exists outside React, and works with no screen mounted. */
+export interface App {
+  context: StoreContext;
+  stores: AppStores;
+  /** Resolves when the work that the first screen does not wait for has finished. */
+  backgroundLaunch: Promise<void>;
+}

@@ -1,0 +1,117 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ImportFailureReason } from '@/domain/import/import-error';
+import { type ImportTask, type PickedFile, planImport } from '@/domain/import/import-plan';
+import { createTaskQueue } from '@/services/async/task-queue';
+import type { FileSelection } from '@/services/files/file-picker';
+import { importFiles, type ImportResult } from '@/services/import/import-files';
+import { invalidateLibraryQueries } from '@/stores/library/library-queries';
+import type { StoreContext } from '@/stores/store-context';
+
+export interface ImportFailure {
+  file: PickedFile;
+  reason: ImportFailureReason;
+}
+
+export interface ImportProgress {
+  status: 'idle' | 'running' | 'done' | 'cancelled';
+  totalCount: number;
+  importedCount: number;
+  skippedCount: number;
+  failures: ImportFailure[];
+  currentFileName: string;
+  latestArtworkPath: string | null;
+}
+
+export interface ImportState extends ImportProgress {
+  /** Joins the running import if there is one. Resolves when `selection` has been processed. */
+  importSelection(selection: FileSelection): Promise<void>;
+  cancelImport(): void;
+  /** Forgets a finished import's report. */
+  clearReport(): void;
+}
+
+export type ImportStore = StoreApi<ImportState>;
+
+const IDLE_PROGRESS: ImportProgress = {
+  status: 'idle',
+  totalCount: 0,
+  importedCount: 0,
+  skippedCount: 0,
+  failures: [],
+  currentFileName: '',
+  latestArtworkPath: null,
+};
+
+export function getProcessedCount(progress: ImportProgress): number {
+  return progress.importedCount + progress.skippedCount + progress.failures.length;
+}
+
+export function getProgressPercent(progress: ImportProgress): number {
+  return Math.floor((getProcessedCount(progress) / Math.max(1, progress.totalCount)) * 100);
+}
+
+function addResult(progress: ImportProgress, result: ImportResult): ImportProgress {
+  switch (result.outcome) {
+    case 'imported':
+      return {
+        ...progress,
+        importedCount: progress.importedCount + 1,
+        latestArtworkPath: result.tracks[0]?.artworkPath ?? null,
+      };
+    case 'skipped':
+      return { ...progress, skippedCount: progress.skippedCount + 1 };
+    case 'failed':
+      return { ...progress, failures: [...progress.failures, result] };
+  }
+}
+
+export function createImportStore(context: StoreContext): ImportStore {
+  const enqueueTask = createTaskQueue();
+  const pendingControllers = new Set<AbortController>();
+
+  return createStore<ImportState>((set, get) => {
+    async function runImport(
+      selection: FileSelection,
+      tasks: ImportTask[],
+      signal: AbortSignal,
+    ): Promise<void> {
+      const storedFiles: PickedFile[] = [];
+      await importFiles(context, tasks, {
+        signal,
+        onFileStart: (file) => set({ currentFileName: file.name }),
+        onBatchEnd(results) {
+          const storedResults = results.filter(({ outcome }) => outcome !== 'failed');
+          storedFiles.push(...storedResults.map(({ file }) => file));
+          set(results.reduce(addResult, get()));
+          invalidateLibraryQueries(context.queryClient);
+        },
+      });
+      await selection.release?.(storedFiles);
+    }
+
+    return {
+      ...IDLE_PROGRESS,
+
+      async importSelection(selection) {
+        const tasks = planImport(selection.kind, selection.files);
+        const abortController = new AbortController();
+        if (pendingControllers.size === 0) set(IDLE_PROGRESS);
+        pendingControllers.add(abortController);
+        set({ status: 'running', totalCount: get().totalCount + tasks.length });
+
+        const { signal } = abortController;
+        await enqueueTask(() => runImport(selection, tasks, signal)).catch(context.logger.logError);
+
+        pendingControllers.delete(abortController);
+        if (pendingControllers.size === 0) set({ status: signal.aborted ? 'cancelled' : 'done' });
+      },
+
+      cancelImport: () => pendingControllers.forEach((controller) => controller.abort()),
+
+      clearReport() {
+        if (get().status !== 'running') set(IDLE_PROGRESS);
+      },
+    };
+  });
+}
