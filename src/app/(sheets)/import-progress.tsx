@@ -1,0 +1,1 @@
+export { ImportProgressSheet as default } from '@/components/import/import-progress-sheet';

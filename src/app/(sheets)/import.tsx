@@ -1,0 +1,1 @@
+export { ImportMenuSheet as default } from '@/components/import/import-menu-sheet';

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { AppServices } from '@/services/app-services';
+import { createNativeAudio } from '@/services/audio/native-audio';
+import { createExpoDatabase } from '@/services/database/expo-database';
+import { expoFilePicker } from '@/services/files/expo-file-picker';
+import {
+  createExpoFileStorage,
+  getCacheDirectory,
+  getDataDirectory,
+} from '@/services/files/expo-file-storage';
+import { nativeAppLifecycle } from '@/services/lifecycle/native-app-lifecycle';
+import { consoleLogger } from '@/services/logging/logger';
+import { createNetInfoNetworkMonitor } from '@/services/network/netinfo-network-monitor';
+import { timerScheduler } from '@/services/scheduler/timer-scheduler';
+
+export function createDeviceServices(): AppServices {
+  const dataDirectory = getDataDirectory();
+  const { audioOutput, audioSourceFactory } = createNativeAudio(consoleLogger);
+  return {
+    appLifecycle: nativeAppLifecycle,
+    audioOutput,
+    audioSourceFactory,
+    cacheStorage: createExpoFileStorage(getCacheDirectory()),
+    database: createExpoDatabase(dataDirectory.uri),
+    filePicker: expoFilePicker,
+    fileStorage: createExpoFileStorage(dataDirectory),
+    keyValueStorage: AsyncStorage,
+    logger: consoleLogger,
+    networkMonitor: createNetInfoNetworkMonitor(),
+    scheduler: timerScheduler,
+  };
+}

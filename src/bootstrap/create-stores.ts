@@ -1,0 +1,28 @@
+import type { AppStores } from '@/stores/app-stores';
+import { createImportStore } from '@/stores/import/import-store';
+import { createLibraryQueries } from '@/stores/library/library-queries';
+import { createNetworkStore } from '@/stores/network/network-store';
+import { createPositionStore } from '@/stores/player/player-state';
+import { createPlayerStore } from '@/stores/player/player-store';
+import { createSettingsStore } from '@/stores/settings/settings-store';
+import type { StoreContext } from '@/stores/store-context';
+
+import { createPlayableFactory } from './create-playable';
+
+/** Creates each store after the stores that it depends on. */
+export async function createStores(context: StoreContext): Promise<AppStores> {
+  const networkStore = createNetworkStore(context);
+  const settingsStore = await createSettingsStore(context);
+  const positionStore = createPositionStore();
+  const createPlayable = createPlayableFactory(context);
+  const playerStore = createPlayerStore({ context, positionStore, settingsStore, createPlayable });
+  return {
+    importStore: createImportStore(context),
+    libraryQueries: createLibraryQueries(context),
+    networkStore,
+    playerStore,
+    positionStore,
+    settingsStore,
+    toastStore: context.toastStore,
+  };
+}

@@ -1,0 +1,59 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { ALL_SONGS } from '@/domain/library/collection';
+import type { AppServices } from '@/services/app-services';
+import { createAudioGraph } from '@/services/audio/audio-graph';
+import { migrateDatabase } from '@/services/database/migrate-database';
+import { createLibraryStorage } from '@/services/library/library-storage';
+import type { App, AppStores } from '@/stores/app-stores';
+import type { StoreContext } from '@/stores/store-context';
+import { createToastStore } from '@/stores/toast/toast-store';
+
+import { connectAudioOutput } from './connect-audio-output';
+import { connectSharedFiles } from './connect-shared-files';
+import { createStores } from './create-stores';
+
+function createStoreContext(services: AppServices): StoreContext {
+  return {
+    ...services,
+    audioGraph: createAudioGraph(services.audioOutput),
+    libraryStorage: createLibraryStorage(services.database, services.fileStorage),
+    // Screens offer Retry and show their own offline states.
+    queryClient: new QueryClient({
+      defaultOptions: {
+        queries: { retry: false, networkMode: 'always', structuralSharing: false },
+      },
+    }),
+    toastStore: createToastStore(services.logger),
+  };
+}
+
+/** Reads the first screen's rows before a long saved queue occupies the database. */
+async function prefetchFirstScreen(
+  { queryClient }: StoreContext,
+  { libraryQueries }: AppStores,
+): Promise<void> {
+  await queryClient.prefetchQuery(libraryQueries.getCollection(ALL_SONGS));
+  await queryClient.prefetchQuery(libraryQueries.getChildCollections('folder', ''));
+}
+
+/** Subscribes each part of the app that reacts to another. */
+function connectStores(context: StoreContext, stores: AppStores): void {
+  connectAudioOutput(context, stores);
+  connectSharedFiles(context, stores);
+}
+
+async function finishLaunch(context: StoreContext, stores: AppStores): Promise<void> {
+  await stores.playerStore.getState().restoreSavedQueue().catch(context.logger.logError);
+}
+
+/** Resolves when the first screen can render. */
+export async function launchApp(services: AppServices): Promise<App> {
+  await migrateDatabase(services.database);
+  const context = createStoreContext(services);
+  await context.libraryStorage.recoverFiles().catch(context.logger.logError);
+  const stores = await createStores(context);
+  await prefetchFirstScreen(context, stores);
+  connectStores(context, stores);
+  return { context, stores, backgroundLaunch: finishLaunch(context, stores) };
+}

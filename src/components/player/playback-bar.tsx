@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FloatingBar } from '@/components/shell/floating-bar';
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { ProgressRing } from '@/components/ui/progress-ring';
+import { Touchable } from '@/components/ui/touchable';
+import { getMediaDurationMs, getMediaSubtitle, getMediaTitle, type Media } from '@/domain/media';
+import { useStores, useStoreState } from '@/hooks/use-app';
+import { hasNextItem, isPlaybackActive } from '@/stores/player/player-state';
+import { COMPACT_FONT_SCALE, GAPS, RADII, SIZES } from '@/styles/metrics';
+
+import { MediaCover } from './media-cover';
+
+const RING_SIZE = 48;
+const COVER_SIZE = 40;
+
+function PositionRing({ media }: { media: Media }): ReactElement {
+  const positionMs = useStoreState('positionStore', (state) => state.positionMs);
+  const durationMs = getMediaDurationMs(media);
+  return <ProgressRing size={RING_SIZE} progress={durationMs > 0 ? positionMs / durationMs : 1} />;
+}
+
+/** The bar above the tabs, shown whenever there is a queue. */
+export function PlaybackBar(): ReactElement | null {
+  const { togglePlayback, skipToNext } = useStores().playerStore.getState();
+  const media = useStoreState('playerStore', (state) => state.currentMedia);
+  const streamTitle = useStoreState('playerStore', (state) => state.streamTitle);
+  const hasFailed = useStoreState('playerStore', (state) => state.status === 'error');
+  const isActive = useStoreState('playerStore', isPlaybackActive);
+  const canSkip = useStoreState('playerStore', hasNextItem);
+  if (!media) return null;
+
+  const title = getMediaTitle(media);
+  const subtitle = hasFailed ? 'Couldn’t play' : getMediaSubtitle(media, streamTitle);
+  return (
+    <FloatingBar style={styles.bar}>
+      <Touchable
+        aria-label={`Open Now Playing: ${title}, ${subtitle}`}
+        onPress={() => router.navigate('/player')}
+        style={styles.summary}
+      >
+        <PositionRing media={media} />
+        <View style={styles.cover}>
+          <MediaCover media={media} size={COVER_SIZE} radius={RADII.capsule} />
+        </View>
+        <View style={styles.text}>
+          <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {title}
+          </AppText>
+          <AppText
+            variant="subtitle"
+            color={hasFailed ? 'errorText' : 'secondaryText'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {subtitle}
+          </AppText>
+        </View>
+      </Touchable>
+      <IconButton
+        icon={isActive ? 'pause' : 'play'}
+        iconSize={26}
+        label={isActive ? 'Pause' : 'Play'}
+        onPress={() => void togglePlayback()}
+      />
+      <IconButton
+        icon="play-skip-forward"
+        iconSize={20}
+        label="Next"
+        disabled={!canSkip}
+        onPress={() => void skipToNext()}
+      />
+    </FloatingBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: SIZES.playbackBar, paddingLeft: 5, paddingRight: 10 },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAPS.tile },
+  cover: { position: 'absolute', left: (RING_SIZE - COVER_SIZE) / 2 },
+  text: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RowCard } from '@/components/ui/card';
+import { TabScreen, TabScrollView } from '@/components/ui/tab-screen';
+import { useTheme } from '@/hooks/use-theme';
+import { GAPS, INSETS } from '@/styles/metrics';
+
+import { ThemeRow } from './theme-row';
+import { CrossfadeRow, GaplessRow } from './transition-rows';
+
+export function SettingsScreen(): ReactElement {
+  const { isDark, colors } = useTheme();
+  return (
+    <TabScreen title="Settings" style={!isDark && { backgroundColor: colors.sheetBackground }}>
+      <TabScrollView contentStyle={styles.content}>
+        <RowCard>
+          <GaplessRow />
+          <CrossfadeRow />
+        </RowCard>
+        <RowCard>
+          <ThemeRow />
+        </RowCard>
+      </TabScrollView>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: GAPS.row, paddingHorizontal: INSETS.screen, paddingTop: 6 },
+});

@@ -1,0 +1,66 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { GAPS, INSETS } from '@/styles/metrics';
+
+import { Chip } from './chip';
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipGroupProps<Value> {
+  options: readonly ChoiceOption<Value>[];
+  selectedValue: Value;
+  onSelect(value: NoInfer<Value>): void;
+}
+
+/** A scrolling row of tabs that keeps the selected one in view. */
+export function ChipGroup<Value extends string>({
+  options,
+  selectedValue,
+  onSelect,
+}: ChipGroupProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipLayouts = useRef(new Map<Value, LayoutRectangle>());
+  const { width } = useWindowDimensions();
+  const animated = !useReducedMotion();
+
+  useEffect(() => {
+    const layout = chipLayouts.current.get(selectedValue);
+    if (!layout) return;
+    const x = Math.max(0, layout.x + (layout.width - width) / 2);
+    scrollViewRef.current?.scrollTo({ x, animated });
+  }, [selectedValue, width, animated]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      role="tablist"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.group}
+      contentContainerStyle={styles.content}
+    >
+      {options.map(({ value, label }) => (
+        <Chip
+          key={value}
+          role="tab"
+          aria-selected={value === selectedValue}
+          label={label}
+          isSelected={value === selectedValue}
+          onPress={() => onSelect(value)}
+          onLayout={(event) => chipLayouts.current.set(value, event.nativeEvent.layout)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: GAPS.chip, paddingHorizontal: INSETS.screen, paddingVertical: 6 },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { createStylesHook } from '@/hooks/use-theme';
+import { RADII, SIZES } from '@/styles/metrics';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface ChipProps extends TouchableProps {
+  label: string;
+  isSelected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+}
+
+export function Chip({
+  label,
+  isSelected = false,
+  icon,
+  trailingIcon,
+  style,
+  ...props
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'onAccentText' : 'primaryText';
+  return (
+    <Touchable
+      aria-label={label}
+      hitSlop={4}
+      {...props}
+      style={[styles.chip, isSelected && styles.selected, style]}
+    >
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <AppText variant="chip" color={color} numberOfLines={1}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  chip: {
+    minHeight: SIZES.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: 13,
+    borderRadius: RADII.capsule,
+    backgroundColor: colors.controlBackground,
+  },
+  selected: { backgroundColor: colors.accentFill },
+}));

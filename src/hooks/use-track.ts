@@ -1,0 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { Track } from '@/domain/track';
+
+import { useStores } from './use-app';
+
+/** Returns null while the track loads, and if it does not exist. */
+export function useTrack(trackId: string): Track | null {
+  return useQuery(useStores().libraryQueries.getTrack(trackId)).data ?? null;
+}
