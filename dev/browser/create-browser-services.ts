@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { AppServices } from '@/services/app-services';
+import { createExpoDatabase } from '@/services/database/expo-database';
+import { nativeAppLifecycle } from '@/services/lifecycle/native-app-lifecycle';
+import { consoleLogger } from '@/services/logging/logger';
+import { timerScheduler } from '@/services/scheduler/timer-scheduler';
+
+import { createBrowserAudio } from './browser-audio';
+import { browserFilePicker } from './browser-file-picker';
+import { createBrowserFileStorage } from './browser-file-storage';
+import { browserNetworkMonitor } from './browser-network-monitor';
+
+export async function createBrowserServices(): Promise<AppServices> {
+  const { audioOutput, audioSourceFactory } = createBrowserAudio(consoleLogger);
+  const cacheStorage = await createBrowserFileStorage('duskdial-cache');
+  const fileStorage = await createBrowserFileStorage('duskdial-files');
+  return {
+    appLifecycle: nativeAppLifecycle,
+    audioOutput,
+    audioSourceFactory,
+    cacheStorage,
+    database: createExpoDatabase(),
+    filePicker: browserFilePicker,
+    fileStorage,
+    keyValueStorage: AsyncStorage,
+    logger: consoleLogger,
+    networkMonitor: browserNetworkMonitor,
+    scheduler: timerScheduler,
+  };
+}
