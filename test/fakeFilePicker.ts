@@ -1,0 +1,13 @@
+import type { FileSelection } from '@/services/files/file-picker';
+
+/** Answers each pick with `selection`. Null is a cancelled pick. */
+export function createFakeFilePicker() {
+  const picker = {
+    selection: null as FileSelection | null,
+    sharedSelection: null as FileSelection | null,
+    pickFiles: async () => picker.selection,
+    pickDirectory: async () => picker.selection,
+    listSharedFiles: async () => picker.sharedSelection,
+  };
+  return picker;
+}

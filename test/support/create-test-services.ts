@@ -1,0 +1,43 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { AppServices } from '@/services/app-services';
+import { createAudioOutput } from '@/services/audio/audio-output';
+import { createNodeFileStorage } from '@dev/node/node-file-storage';
+import { createSqlJsDatabase, openSqlJsConnection } from '@dev/node/sql-js-database';
+import { createFakeAppLifecycle } from '@test/fakeAppLifecycle';
+import { createFakeAudioDriver } from '@test/fakeAudioDriver';
+import { createFakeAudioSourceFactory } from '@test/fakeAudioSourceFactory';
+import { createFakeFilePicker } from '@test/fakeFilePicker';
+import { createFakeKeyValueStorage } from '@test/fakeKeyValueStorage';
+import { createFakeNetworkMonitor } from '@test/fakeNetworkMonitor';
+import { createFakeScheduler } from '@test/fakeScheduler';
+
+function createStorage(directory: string) {
+  mkdirSync(directory, { recursive: true });
+  return createNodeFileStorage(directory);
+}
+
+/** Real SQLite and real files under `rootDirectory`. Everything else is a fake. */
+export async function createTestServices(rootDirectory: string, startTimeMs?: number) {
+  const loggedErrors: unknown[] = [];
+  const logger = { loggedErrors, logError: (error: unknown) => void loggedErrors.push(error) };
+  const scheduler = createFakeScheduler(startTimeMs);
+  const audioDriver = createFakeAudioDriver(scheduler);
+  const cacheStorage = createStorage(join(rootDirectory, 'cache'));
+  const fileStorage = createStorage(join(rootDirectory, 'files'));
+  const services = {
+    appLifecycle: createFakeAppLifecycle(),
+    audioOutput: createAudioOutput(audioDriver, logger),
+    audioSourceFactory: createFakeAudioSourceFactory(scheduler, audioDriver),
+    cacheStorage,
+    database: createSqlJsDatabase(await openSqlJsConnection()),
+    filePicker: createFakeFilePicker(),
+    fileStorage,
+    keyValueStorage: createFakeKeyValueStorage(),
+    logger,
+    networkMonitor: createFakeNetworkMonitor(),
+    scheduler,
+  } satisfies AppServices;
+  return { ...services, audioDriver };
+}
