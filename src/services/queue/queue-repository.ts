@@ -105,3 +105,15 @@ export async function selectMedia(
   );
   return row ? { kind: 'station', station: JSON.parse(row.json) as Station } : null;
 }
+
+/** A track counts once for each item that refers to it. */
+export async function selectTotalDurationMs(
+  executor: SqlExecutor,
+  items: readonly QueueItem[],
+): Promise<number> {
+  const [row] = await executor.selectRows<{ durationMs: number }>(
+    'SELECT total(durationMs) AS durationMs FROM json_each(?) JOIN tracks ON tracks.id = value',
+    [JSON.stringify(items.map((item) => item.trackId))],
+  );
+  return row?.durationMs ?? 0;
+}

@@ -59,3 +59,16 @@ export async function chooseFiles(page: Page, buttonName: string, paths: string 
   await getButton(page, buttonName).tap();
   await (await chooser).setFiles(paths);
 }
+
+/** Overwrites the stored files of sample tracks with bytes that are not audio. */
+export function corruptTracks(page: Page, titles: string[]) {
+  return page.evaluate(async (corruptTitles) => {
+    const { database, fileStorage } = globalThis.duskdial.context;
+    for (const title of corruptTitles) {
+      const [{ uri }] = await database.selectRows('SELECT uri FROM tracks WHERE title = ?', [
+        title,
+      ]);
+      await fileStorage.writeFile(uri, new Uint8Array(10_000));
+    }
+  }, titles);
+}

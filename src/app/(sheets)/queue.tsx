@@ -1,0 +1,1 @@
+export { QueueEditor as default } from '@/components/queue/queue-editor';

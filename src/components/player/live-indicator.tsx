@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import type { Station } from '@/domain/station';
+import { joinDetails } from '@/domain/text/format';
+import { useStoreState } from '@/hooks/use-app';
+import { createStylesHook } from '@/hooks/use-theme';
+import { GAPS, RADII } from '@/styles/metrics';
+
+/** Replaces the seek bar while a station is current. */
+export function LiveIndicator({ station }: { station: Station }): ReactElement {
+  const styles = useStyles();
+  const isConnecting = useStoreState('playerStore', (state) => state.status === 'loading');
+  const format = joinDetails(station.codec, station.bitrate > 0 && `${station.bitrate} kbps`);
+  return (
+    <View style={styles.indicator}>
+      <View style={styles.row}>
+        <View style={styles.line} />
+        <View style={styles.capsule}>
+          <View style={styles.dot} />
+          <AppText variant="caption" color="onAccentText" style={styles.label}>
+            LIVE
+          </AppText>
+        </View>
+        <View style={styles.line} />
+      </View>
+      <AppText variant="micro" color="secondaryText">
+        {isConnecting ? 'Connecting…' : format}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  indicator: { minHeight: 58, alignItems: 'center', gap: 6, paddingTop: GAPS.row },
+  row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: GAPS.row },
+  line: { flex: 1, height: 3, borderRadius: RADII.capsule, backgroundColor: colors.sliderTrack },
+  capsule: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: GAPS.row,
+    paddingVertical: 6,
+    borderRadius: RADII.capsule,
+    backgroundColor: colors.accentFill,
+  },
+  dot: { width: 7, height: 7, borderRadius: RADII.capsule, backgroundColor: colors.onAccentText },
+  label: { letterSpacing: 1 },
+}));

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GAPS } from '@/styles/metrics';
+
+import { FooterButton } from './footer-button';
+
+export function PlayerFooter(): ReactElement {
+  return (
+    <View style={styles.footer}>
+      <FooterButton
+        icon="options-outline"
+        label="EQ"
+        aria-label="Equalizer"
+        onPress={() => router.push('/equalizer')}
+      />
+      <FooterButton icon="list" label="Queue" onPress={() => router.push('/queue')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', gap: GAPS.chip },
+});

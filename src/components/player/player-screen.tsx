@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { OverlayScreen } from '@/components/ui/overlay-screen';
+import { getMediaSubtitle, getMediaTitle, type Media } from '@/domain/media';
+import { useStoreState } from '@/hooks/use-app';
+import { GAPS, INSETS } from '@/styles/metrics';
+
+import { FailureNotice } from './failure-notice';
+import { LiveIndicator } from './live-indicator';
+import { PlayerBackdrop } from './player-backdrop';
+import { PlayerCover } from './player-cover';
+import { PlayerFooter } from './player-footer';
+import { PlayerHeader } from './player-header';
+import { PlayerTitle } from './player-title';
+import { PositionSlider } from './position-slider';
+import { SkipSwipeArea } from './skip-swipe-area';
+import { TransportRow } from './transport-row';
+
+function TransportPanel({ media }: { media: Media }): ReactElement {
+  const failure = useStoreState('playerStore', (state) => state.failure);
+  if (failure) return <FailureNotice message={failure.message} />;
+  return (
+    <>
+      {media.kind === 'track' ? (
+        <PositionSlider track={media.track} />
+      ) : (
+        <LiveIndicator station={media.station} />
+      )}
+      <TransportRow hasModeButtons={media.kind === 'track'} />
+    </>
+  );
+}
+
+export function PlayerScreen(): ReactElement {
+  const media = useStoreState('playerStore', (state) => state.currentMedia);
+  const streamTitle = useStoreState('playerStore', (state) => state.streamTitle);
+  if (!media) {
+    return (
+      <OverlayScreen isDismissible>
+        <PlayerHeader />
+        <EmptyState
+          graphic="musical-notes-outline"
+          title="Nothing is playing"
+          message="Choose a song or a station to start the queue."
+        />
+      </OverlayScreen>
+    );
+  }
+  return (
+    <OverlayScreen isDismissible backdrop={<PlayerBackdrop media={media} />}>
+      <PlayerHeader />
+      <SkipSwipeArea>
+        <PlayerCover media={media} />
+        <PlayerTitle title={getMediaTitle(media)} subtitle={getMediaSubtitle(media, streamTitle)} />
+      </SkipSwipeArea>
+      <View style={styles.controls}>
+        <TransportPanel media={media} />
+        <PlayerFooter />
+      </View>
+    </OverlayScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    minHeight: '36%',
+    justifyContent: 'space-between',
+    gap: GAPS.tile,
+    paddingHorizontal: INSETS.player,
+    paddingTop: 4,
+    paddingBottom: GAPS.row,
+  },
+});
