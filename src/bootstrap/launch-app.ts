@@ -5,6 +5,7 @@ import type { AppServices } from '@/services/app-services';
 import { createAudioGraph } from '@/services/audio/audio-graph';
 import { migrateDatabase } from '@/services/database/migrate-database';
 import { createLibraryStorage } from '@/services/library/library-storage';
+import { PlaybackCache } from '@/services/playback/playback-cache';
 import type { App, AppStores } from '@/stores/app-stores';
 import type { StoreContext } from '@/stores/store-context';
 import { createToastStore } from '@/stores/toast/toast-store';
@@ -18,6 +19,7 @@ function createStoreContext(services: AppServices): StoreContext {
     ...services,
     audioGraph: createAudioGraph(services.audioOutput),
     libraryStorage: createLibraryStorage(services.database, services.fileStorage),
+    playbackCache: new PlaybackCache(services),
     // Screens offer Retry and show their own offline states.
     queryClient: new QueryClient({
       defaultOptions: {
@@ -45,6 +47,7 @@ function connectStores(context: StoreContext, stores: AppStores): void {
 
 async function finishLaunch(context: StoreContext, stores: AppStores): Promise<void> {
   await stores.playerStore.getState().restoreSavedQueue().catch(context.logger.logError);
+  await context.playbackCache.trimFiles().catch(context.logger.logError);
 }
 
 /** Resolves when the first screen can render. */

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AppServices } from '@/services/app-services';
 import type { AudioGraph } from '@/services/audio/audio-graph';
 import type { LibraryStorage } from '@/services/library/library-storage';
+import type { PlaybackCache } from '@/services/playback/playback-cache';
 
 import type { ToastStore } from './toast/toast-store';
 
@@ -10,6 +11,7 @@ import type { ToastStore } from './toast/toast-store';
 export interface StoreContext extends AppServices {
   audioGraph: AudioGraph;
   libraryStorage: LibraryStorage;
+  playbackCache: PlaybackCache;
   queryClient: QueryClient;
   toastStore: ToastStore;
 }
