@@ -1,0 +1,46 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { ThemeContext } from '@/providers/theme-context';
+import { ARTWORK_THEME } from '@/styles/colors';
+import { INSETS, RADII } from '@/styles/metrics';
+import { PREMIUM_SKY_GRADIENT } from '@/styles/premium';
+
+import { PremiumIllustration } from './premium-illustration';
+
+const SHORT_SCREEN_HEIGHT = 720;
+
+export function PremiumHero({ title, message }: { title: string; message: string }): ReactElement {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  return (
+    <ThemeContext value={ARTWORK_THEME}>
+      <LinearGradient
+        {...PREMIUM_SKY_GRADIENT}
+        style={[styles.sky, isShortScreen && styles.shortSky]}
+      >
+        <View style={StyleSheet.absoluteFill}>
+          <PremiumIllustration />
+        </View>
+        <AppText variant="title" style={styles.text}>
+          {title}
+        </AppText>
+        <AppText style={styles.text}>{message}</AppText>
+      </LinearGradient>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: {
+    gap: 3,
+    paddingTop: 27,
+    paddingBottom: 136,
+    paddingHorizontal: INSETS.card,
+    borderRadius: RADII.card,
+    overflow: 'hidden',
+  },
+  shortSky: { paddingTop: 14, paddingBottom: 68 },
+  text: { textAlign: 'center' },
+});
