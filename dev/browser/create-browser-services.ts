@@ -5,6 +5,7 @@ import { createExpoDatabase } from '@/services/database/expo-database';
 import { nativeAppLifecycle } from '@/services/lifecycle/native-app-lifecycle';
 import { consoleLogger } from '@/services/logging/logger';
 import { timerScheduler } from '@/services/scheduler/timer-scheduler';
+import { createEmulatorServices } from '@dev/create-emulator-services';
 
 import { createBrowserAudio } from './browser-audio';
 import { browserFilePicker } from './browser-file-picker';
@@ -16,6 +17,7 @@ export async function createBrowserServices(): Promise<AppServices> {
   const cacheStorage = await createBrowserFileStorage('duskdial-cache');
   const fileStorage = await createBrowserFileStorage('duskdial-files');
   return {
+    ...createEmulatorServices(),
     appLifecycle: nativeAppLifecycle,
     audioOutput,
     audioSourceFactory,

@@ -3,6 +3,7 @@ import { nanoid } from 'nanoid/non-secure';
 
 import { createDeviceServices } from '@/bootstrap/create-device-services';
 import { registerApp } from '@/bootstrap/register-app';
+import { createEmulatorServices } from '@dev/create-emulator-services';
 import { claimFirstLaunch, importSamples } from '@dev/samples/import-samples';
 
 async function downloadToCache(url: string): Promise<string> {
@@ -11,7 +12,7 @@ async function downloadToCache(url: string): Promise<string> {
 }
 
 async function startDevelopmentBuild(): Promise<void> {
-  const app = await registerApp(createDeviceServices());
+  const app = await registerApp({ ...createDeviceServices(), ...createEmulatorServices() });
   if (await claimFirstLaunch(app)) await importSamples(app, downloadToCache);
 }
 

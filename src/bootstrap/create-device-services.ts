@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppServices } from '@/services/app-services';
 import { createNativeAudio } from '@/services/audio/native-audio';
+import { readBackendConfig } from '@/services/backend/backend-config';
+import { createBackendServices } from '@/services/backend/create-backend-services';
 import { createExpoDatabase } from '@/services/database/expo-database';
 import { expoFilePicker } from '@/services/files/expo-file-picker';
 import {
@@ -18,6 +20,7 @@ export function createDeviceServices(): AppServices {
   const dataDirectory = getDataDirectory();
   const { audioOutput, audioSourceFactory } = createNativeAudio(consoleLogger);
   return {
+    ...createBackendServices(readBackendConfig(consoleLogger)),
     appLifecycle: nativeAppLifecycle,
     audioOutput,
     audioSourceFactory,

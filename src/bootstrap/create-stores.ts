@@ -4,6 +4,7 @@ import { createLibraryQueries } from '@/stores/library/library-queries';
 import { createNetworkStore } from '@/stores/network/network-store';
 import { createPositionStore } from '@/stores/player/player-state';
 import { createPlayerStore } from '@/stores/player/player-store';
+import { createEntitlementStore } from '@/stores/premium/entitlement-store';
 import { createSettingsStore } from '@/stores/settings/settings-store';
 import type { StoreContext } from '@/stores/store-context';
 
@@ -13,10 +14,12 @@ import { createPlayableFactory } from './create-playable';
 export async function createStores(context: StoreContext): Promise<AppStores> {
   const networkStore = createNetworkStore(context);
   const settingsStore = await createSettingsStore(context);
+  const entitlementStore = await createEntitlementStore(context);
   const positionStore = createPositionStore();
   const createPlayable = createPlayableFactory(context);
   const playerStore = createPlayerStore({ context, positionStore, settingsStore, createPlayable });
   return {
+    entitlementStore,
     importStore: createImportStore(context),
     libraryQueries: createLibraryQueries(context),
     networkStore,

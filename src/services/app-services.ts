@@ -1,5 +1,6 @@
 import type { AudioOutput } from './audio/audio-output';
 import type { AudioSourceFactory } from './audio/audio-source';
+import type { BackendServices } from './backend/backend-services';
 import type { Database } from './database/database';
 import type { FilePicker } from './files/file-picker';
 import type { FileStorage } from './files/file-storage';
@@ -10,7 +11,7 @@ import type { NetworkMonitor } from './network/network-monitor';
 import type { Scheduler } from './scheduler/scheduler';
 
 /** Everything that the app needs from its platform. An entry point passes it to registerApp. */
-export interface AppServices {
+export interface AppServices extends BackendServices {
   appLifecycle: AppLifecycle;
   audioOutput: AudioOutput;
   audioSourceFactory: AudioSourceFactory;

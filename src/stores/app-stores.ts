@@ -3,11 +3,13 @@ import type { LibraryQueries } from './library/library-queries';
 import type { NetworkStore } from './network/network-store';
 import type { PositionStore } from './player/player-state';
 import type { PlayerStore } from './player/player-store';
+import type { EntitlementStore } from './premium/entitlement-store';
 import type { SettingsStore } from './settings/settings-store';
 import type { StoreContext } from './store-context';
 import type { ToastStore } from './toast/toast-store';
 
 export interface AppStores {
+  entitlementStore: EntitlementStore;
   importStore: ImportStore;
   libraryQueries: LibraryQueries;
   networkStore: NetworkStore;

@@ -8,6 +8,7 @@ import { createSqlJsDatabase, openSqlJsConnection } from '@dev/node/sql-js-datab
 import { createFakeAppLifecycle } from '@test/fakeAppLifecycle';
 import { createFakeAudioDriver } from '@test/fakeAudioDriver';
 import { createFakeAudioSourceFactory } from '@test/fakeAudioSourceFactory';
+import { createFakeBackendClient } from '@test/fakeBackendClient';
 import { createFakeFilePicker } from '@test/fakeFilePicker';
 import { createFakeKeyValueStorage } from '@test/fakeKeyValueStorage';
 import { createFakeNetworkMonitor } from '@test/fakeNetworkMonitor';
@@ -30,6 +31,7 @@ export async function createTestServices(rootDirectory: string, startTimeMs?: nu
     appLifecycle: createFakeAppLifecycle(),
     audioOutput: createAudioOutput(audioDriver, logger),
     audioSourceFactory: createFakeAudioSourceFactory(scheduler, audioDriver),
+    backendClient: createFakeBackendClient(),
     cacheStorage,
     database: createSqlJsDatabase(await openSqlJsConnection()),
     filePicker: createFakeFilePicker(),
