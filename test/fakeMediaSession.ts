@@ -1,0 +1,22 @@
+import { createEmitter } from '@/services/async/emitter';
+import type { MediaSessionEvent, NowPlaying } from '@/services/media-session/media-session';
+
+/** Records what the lock screen would show. `emitEvent` acts as the system. */
+export function createFakeMediaSession() {
+  const emitter = createEmitter<MediaSessionEvent>();
+  const session = {
+    nowPlaying: null as NowPlaying | null,
+    updateCount: 0,
+    focusRequestCount: 0,
+    setNowPlaying(nowPlaying: NowPlaying | null) {
+      session.nowPlaying = nowPlaying;
+      session.updateCount++;
+    },
+    requestAudioFocus() {
+      session.focusRequestCount++;
+    },
+    subscribe: emitter.subscribe,
+    emitEvent: emitter.emit,
+  };
+  return session;
+}
