@@ -10,6 +10,7 @@ import { createEmulatorServices } from '@dev/create-emulator-services';
 import { createBrowserAudio } from './browser-audio';
 import { browserFilePicker } from './browser-file-picker';
 import { createBrowserFileStorage } from './browser-file-storage';
+import { browserMediaSession } from './browser-media-session';
 import { browserNetworkMonitor } from './browser-network-monitor';
 
 export async function createBrowserServices(): Promise<AppServices> {
@@ -27,6 +28,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     fileStorage,
     keyValueStorage: AsyncStorage,
     logger: consoleLogger,
+    mediaSession: browserMediaSession,
     networkMonitor: browserNetworkMonitor,
     scheduler: timerScheduler,
   };

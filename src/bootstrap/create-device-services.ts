@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Image } from 'react-native';
 
 import type { AppServices } from '@/services/app-services';
 import { createNativeAudio } from '@/services/audio/native-audio';
@@ -13,8 +14,10 @@ import {
 } from '@/services/files/expo-file-storage';
 import { nativeAppLifecycle } from '@/services/lifecycle/native-app-lifecycle';
 import { consoleLogger } from '@/services/logging/logger';
+import { createNativeMediaSession } from '@/services/media-session/native-media-session';
 import { createNetInfoNetworkMonitor } from '@/services/network/netinfo-network-monitor';
 import { timerScheduler } from '@/services/scheduler/timer-scheduler';
+import { addBecomingNoisyListener } from '@modules/device-audio/becoming-noisy';
 
 export function createDeviceServices(): AppServices {
   const dataDirectory = getDataDirectory();
@@ -30,6 +33,11 @@ export function createDeviceServices(): AppServices {
     fileStorage: createExpoFileStorage(dataDirectory),
     keyValueStorage: AsyncStorage,
     logger: consoleLogger,
+    mediaSession: createNativeMediaSession({
+      defaultArtworkUri: Image.resolveAssetSource(require('@assets/images/icon.png')).uri,
+      logger: consoleLogger,
+      addBecomingNoisyListener,
+    }),
     networkMonitor: createNetInfoNetworkMonitor(),
     scheduler: timerScheduler,
   };

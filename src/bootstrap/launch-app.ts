@@ -11,6 +11,8 @@ import type { StoreContext } from '@/stores/store-context';
 import { createToastStore } from '@/stores/toast/toast-store';
 
 import { connectAudioOutput } from './connect-audio-output';
+import { connectInterruptions } from './connect-interruptions';
+import { connectMediaSession } from './connect-media-session';
 import { connectSharedFiles } from './connect-shared-files';
 import { createStores } from './create-stores';
 
@@ -42,6 +44,8 @@ async function prefetchFirstScreen(
 /** Subscribes each part of the app that reacts to another. */
 function connectStores(context: StoreContext, stores: AppStores): void {
   connectAudioOutput(context, stores);
+  connectInterruptions(context, stores);
+  connectMediaSession(context, stores);
   connectSharedFiles(context, stores);
 }
 

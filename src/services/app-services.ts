@@ -7,6 +7,7 @@ import type { FileStorage } from './files/file-storage';
 import type { KeyValueStorage } from './key-value/key-value-storage';
 import type { AppLifecycle } from './lifecycle/app-lifecycle';
 import type { Logger } from './logging/logger';
+import type { MediaSession } from './media-session/media-session';
 import type { NetworkMonitor } from './network/network-monitor';
 import type { Scheduler } from './scheduler/scheduler';
 
@@ -23,6 +24,7 @@ export interface AppServices extends BackendServices {
   fileStorage: FileStorage;
   keyValueStorage: KeyValueStorage;
   logger: Logger;
+  mediaSession: MediaSession;
   networkMonitor: NetworkMonitor;
   scheduler: Scheduler;
 }

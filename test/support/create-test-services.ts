@@ -11,6 +11,7 @@ import { createFakeAudioSourceFactory } from '@test/fakeAudioSourceFactory';
 import { createFakeBackendClient } from '@test/fakeBackendClient';
 import { createFakeFilePicker } from '@test/fakeFilePicker';
 import { createFakeKeyValueStorage } from '@test/fakeKeyValueStorage';
+import { createFakeMediaSession } from '@test/fakeMediaSession';
 import { createFakeNetworkMonitor } from '@test/fakeNetworkMonitor';
 import { createFakeScheduler } from '@test/fakeScheduler';
 
@@ -38,6 +39,7 @@ export async function createTestServices(rootDirectory: string, startTimeMs?: nu
     fileStorage,
     keyValueStorage: createFakeKeyValueStorage(),
     logger,
+    mediaSession: createFakeMediaSession(),
     networkMonitor: createFakeNetworkMonitor(),
     scheduler,
   } satisfies AppServices;
