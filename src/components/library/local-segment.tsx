@@ -20,13 +20,13 @@ function Collections({
   const { libraryQueries } = useStores();
   if (kind === 'folder') {
     return (
-      <LibraryQueryView query={libraryQueries.getChildCollections('folder', '')}>
+      <LibraryQueryView query={libraryQueries.getCollections('folder', 'name')}>
         {(folders) => <CollectionList collections={[allSongs, ...folders]} />}
       </LibraryQueryView>
     );
   }
   return (
-    <LibraryQueryView query={libraryQueries.getCollections(kind)}>
+    <LibraryQueryView query={libraryQueries.getCollections(kind, 'name')}>
       {(collections) =>
         kind === 'album' ? (
           <AlbumGrid albums={collections} />

@@ -2,6 +2,9 @@ export const COLLECTION_KINDS = ['all', 'folder', 'artist', 'album', 'genre'] as
 
 export type CollectionKind = (typeof COLLECTION_KINDS)[number];
 
+/** The kinds that have a Library segment. */
+export type SegmentKind = Exclude<CollectionKind, 'all'>;
+
 export interface CollectionReference {
   kind: CollectionKind;
   id: string;
@@ -21,6 +24,29 @@ export interface Collection extends CollectionIdentity {
   year: number | null;
   /** Up to four distinct covers. */
   artworkPaths: string[];
+  /** The collection's letter in the A-Z index. Empty unless its list is in alphabetical order. */
+  initial: string;
+}
+
+export interface DiscStart {
+  discNumber: number;
+  /** The index of the disc's first track in the album. */
+  trackIndex: number;
+}
+
+/** What a collection's screen shows. */
+export interface CollectionContents {
+  collection: Collection;
+  /** A folder's subfolders, or an artist's albums. */
+  children: Collection[];
+  /** For a folder, only the tracks directly in it. */
+  trackIds: string[];
+  /** One letter of the A-Z index for each track. Empty unless the order is alphabetical. */
+  initials: string;
+  /** Empty except for an album. */
+  formats: string[];
+  /** Empty except for an album. */
+  discStarts: DiscStart[];
 }
 
 export const ALL_SONGS: CollectionIdentity = {

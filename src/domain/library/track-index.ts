@@ -4,8 +4,10 @@ import type { Track } from '@/domain/track';
 import { type Album, getPrimaryArtist } from './albums';
 import { ALL_SONGS, type CollectionIdentity, IMPORTED_FOLDER } from './collection';
 
-// Sorts before every character of a name, so that a shorter field sorts first.
-const FIELD_SEPARATOR = '\u0001';
+// Both sort before every character of a name, so that a shorter name sorts first. Their own order
+// puts a folder's subfolders before its files.
+const PATH_SEPARATOR = '\u0001';
+const FIELD_SEPARATOR = '\u0002';
 
 /** Values derived from a track's tags, stored beside it for SQL to group, sort and search by. */
 export interface TrackIndex {
@@ -13,6 +15,8 @@ export interface TrackIndex {
   genreId: string;
   albumKey: string;
   titleSortKey: string;
+  artistSortKey: string;
+  albumSortKey: string;
   folderSortKey: string;
   searchText: string;
 }
@@ -21,7 +25,8 @@ export interface TrackIndex {
 function getFolderSortKey(track: Track): string {
   const isNumberedFile = track.folder !== IMPORTED_FOLDER && /^\d/.test(track.fileName);
   const albumFields = [track.album, `${track.discNumber ?? 1}`, `${track.trackNumber ?? 0}`];
-  const fields = [track.folder, ...(isNumberedFile ? [] : albumFields), track.fileName];
+  const path = track.folder.replaceAll('/', PATH_SEPARATOR);
+  const fields = [path, ...(isNumberedFile ? [] : albumFields), track.fileName];
   return getSortKey(fields.join(FIELD_SEPARATOR));
 }
 
@@ -31,6 +36,8 @@ export function getTrackIndex(track: Track): TrackIndex {
     genreId: getIdentityKey(track.genre),
     albumKey: getIdentityKey(track.album),
     titleSortKey: getSortKey(track.title),
+    artistSortKey: getSortKey(getPrimaryArtist(track)),
+    albumSortKey: getSortKey(track.album),
     folderSortKey: getFolderSortKey(track),
     searchText: foldText([track.title, track.artist, track.album, track.albumArtist].join(' ')),
   };

@@ -1,68 +1,76 @@
-import groupBy from 'lodash/groupBy';
-import uniqBy from 'lodash/uniqBy';
-
-import type {
-  Collection,
-  CollectionIdentity,
-  CollectionKind,
-  CollectionReference,
-} from '@/domain/library/collection';
-import { getSortKey } from '@/domain/text/normalize';
+import type { Collection, CollectionReference, SegmentKind } from '@/domain/library/collection';
+import {
+  type CollectionOrder,
+  DEFAULT_TRACK_ORDERS,
+  type TrackOrder,
+} from '@/domain/library/sort-orders';
 import type { SqlExecutor, SqlValue } from '@/services/database/database';
-import { insertRows, JSON_VALUES, selectIds, selectJson } from '@/services/database/json-sql';
+import { selectIds, selectJson } from '@/services/database/json-sql';
 
-/** For each kind, the condition under which `track` belongs to `collection`. */
-const MEMBERSHIP_CONDITIONS: Record<CollectionKind, string> = {
-  all: 'TRUE',
-  // "0" follows "/" in ASCII, so the range selects the subfolders through the index.
-  folder: `(track.folder = collection.id
-    OR (track.folder > collection.id || '/' AND track.folder < collection.id || '0'))`,
-  artist: '(track.artistId = collection.id OR track.albumArtistId = collection.id)',
-  album: 'track.albumId = collection.id',
-  genre: 'track.genreId = collection.id',
-};
-
-const ALBUM_TRACK_ORDER = 'coalesce(discNumber, 1), trackNumber NULLS LAST, folderSortKey';
-
-const TRACK_ORDERS: Record<CollectionKind, string> = {
-  all: 'titleSortKey',
-  folder: 'folderSortKey',
-  artist: `albumId NULLS LAST, ${ALBUM_TRACK_ORDER}`,
-  album: ALBUM_TRACK_ORDER,
-  genre: `albumArtistId NULLS LAST, albumId, ${ALBUM_TRACK_ORDER}`,
-};
+import { COLLECTION_ORDERINGS, MEMBERSHIP_CONDITIONS, TRACK_ORDERINGS } from './collection-sql';
 
 function selectCollectionsWhere(
   executor: SqlExecutor,
   condition: string,
   parameters: SqlValue[],
+  order: CollectionOrder = 'name',
 ): Promise<Collection[]> {
+  const { terms, initial } = COLLECTION_ORDERINGS[order];
   return selectJson(
     executor,
     `SELECT json_group_array(json_object(
        'kind', kind, 'id', id, 'parentId', parentId, 'title', title, 'subtitle', subtitle,
        'trackCount', trackCount, 'durationMs', durationMs, 'year', year,
-       'artworkPaths', json(artworkPaths)
+       'artworkPaths', json(artworkPaths), 'initial', initial
      )) AS json
-     FROM (SELECT * FROM collections WHERE ${condition} ORDER BY sortKey)`,
+     FROM (
+       SELECT *, ${initial} AS initial FROM collections AS collection
+       WHERE ${condition} ORDER BY ${terms})`,
     parameters,
   );
 }
 
-export function selectCollections(
+/** Top-level folders have an empty `parentId`. */
+export function selectSubfolders(
   executor: SqlExecutor,
-  kind: CollectionKind,
+  parentId: string,
+  order?: CollectionOrder,
 ): Promise<Collection[]> {
-  return selectCollectionsWhere(executor, 'kind = ?', [kind]);
+  return selectCollectionsWhere(executor, `kind = 'folder' AND parentId = ?`, [parentId], order);
 }
 
-/** Returns a folder's subfolders, or an artist's albums. Top-level folders have an empty parentId. */
-export function selectChildCollections(
+/** Returns the rows of a Library segment: the top-level folders, or all of another kind. */
+export function selectCollections(
   executor: SqlExecutor,
-  kind: CollectionKind,
-  parentId: string,
+  kind: SegmentKind,
+  order?: CollectionOrder,
 ): Promise<Collection[]> {
-  return selectCollectionsWhere(executor, 'kind = ? AND parentId = ?', [kind, parentId]);
+  if (kind === 'folder') return selectSubfolders(executor, '', order);
+  return selectCollectionsWhere(executor, 'kind = ?', [kind], order);
+}
+
+/** Returns the artist's own albums and those that the artist appears on, newest first. */
+export function selectArtistAlbums(executor: SqlExecutor, artistId: string): Promise<Collection[]> {
+  return selectCollectionsWhere(
+    executor,
+    `kind = 'album'
+     AND id IN (SELECT albumId FROM libraryTracks WHERE artistId = ?1 OR albumArtistId = ?1)`,
+    [artistId],
+    'year',
+  );
+}
+
+/** Returns a track's album and artist. Device and cloud tracks have neither. */
+export function selectTrackCollections(
+  executor: SqlExecutor,
+  trackId: string,
+): Promise<Collection[]> {
+  return selectCollectionsWhere(
+    executor,
+    `(kind = 'album' AND id = (SELECT albumId FROM libraryTracks WHERE id = ?1))
+     OR (kind = 'artist' AND id = (SELECT artistId FROM libraryTracks WHERE id = ?1))`,
+    [trackId],
+  );
 }
 
 export async function selectCollection(
@@ -77,50 +85,13 @@ export async function selectCollection(
 export function selectCollectionTrackIds(
   executor: SqlExecutor,
   { kind, id }: CollectionReference,
+  order: TrackOrder = DEFAULT_TRACK_ORDERS[kind],
 ): Promise<string[]> {
   return selectIds(
     executor,
     `SELECT track.id FROM collections AS collection, libraryTracks AS track
      WHERE collection.kind = ? AND collection.id = ? AND ${MEMBERSHIP_CONDITIONS[kind]}
-     ORDER BY ${TRACK_ORDERS[kind]}`,
+     ORDER BY ${TRACK_ORDERINGS[order].terms}`,
     [kind, id],
   );
-}
-
-/** Adds the collections that do not exist yet. Their totals are zero until they are refreshed. */
-export function insertCollections(
-  transaction: SqlExecutor,
-  collections: CollectionIdentity[],
-): Promise<void> {
-  const rows = uniqBy(collections, ({ kind, id }) => `${kind}/${id}`).map((collection) => ({
-    ...collection,
-    sortKey: getSortKey(`${collection.title}\u0001${collection.subtitle}`),
-  }));
-  return insertRows(transaction, 'collections', rows, 'IGNORE');
-}
-
-/** Recomputes the totals of `references` and deletes those that have no tracks. */
-export async function refreshCollections(
-  transaction: SqlExecutor,
-  references: CollectionReference[],
-): Promise<void> {
-  for (const [kind, kindReferences] of Object.entries(groupBy(references, 'kind'))) {
-    const members = `libraryTracks AS track WHERE ${MEMBERSHIP_CONDITIONS[kind as CollectionKind]}`;
-    const parameters = [kind, JSON.stringify(kindReferences.map(({ id }) => id))];
-    await transaction.executeStatement(
-      `UPDATE collections AS collection SET
-         (trackCount, durationMs, addedAt, year) = (
-           SELECT count(*), total(track.durationMs), max(track.addedAt), max(track.year)
-           FROM ${members}),
-         artworkPaths = (
-           SELECT json_group_array(path)
-           FROM (SELECT DISTINCT +artworkPath AS path FROM ${members} AND path NOT NULL LIMIT 4))
-       WHERE kind = ? AND id IN ${JSON_VALUES}`,
-      parameters,
-    );
-    await transaction.executeStatement(
-      `DELETE FROM collections WHERE kind = ? AND id IN ${JSON_VALUES} AND trackCount = 0`,
-      parameters,
-    );
-  }
 }

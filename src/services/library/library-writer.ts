@@ -14,7 +14,7 @@ import type { Track } from '@/domain/track';
 import type { SqlExecutor } from '@/services/database/database';
 import { insertRows, JSON_VALUES } from '@/services/database/json-sql';
 
-import { insertCollections, refreshCollections } from './collection-repository';
+import { insertCollections, refreshCollections } from './collection-writer';
 import { addOrphanCandidates } from './orphan-files';
 
 type ChangedTrack = Pick<Track, 'folder' | 'artist' | 'album' | 'genre'>;

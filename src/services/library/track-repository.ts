@@ -1,6 +1,6 @@
 import type { Track } from '@/domain/track';
 import type { SqlExecutor, SqlValue } from '@/services/database/database';
-import { JSON_VALUES } from '@/services/database/json-sql';
+import { JSON_VALUES, selectIds } from '@/services/database/json-sql';
 
 type BooleanColumn = 'isCompilation' | 'downloaded' | 'favourite';
 type TrackRow = Omit<Track, BooleanColumn> & Record<BooleanColumn, number>;
@@ -77,4 +77,31 @@ export function updateTrack(
     JSON.stringify(changes),
     trackId,
   ]);
+}
+
+export function incrementPlayCount(
+  executor: SqlExecutor,
+  trackId: string,
+  playedAt: number,
+): Promise<void> {
+  return executor.executeStatement(
+    'UPDATE tracks SET playCount = playCount + 1, lastPlayedAt = ? WHERE id = ?',
+    [playedAt, trackId],
+  );
+}
+
+export function selectVideoTrackIds(executor: SqlExecutor): Promise<string[]> {
+  return selectIds(executor, `SELECT id FROM tracks WHERE source = 'video'`);
+}
+
+/** Returns those of `trackIds` that exist and do not belong to the device's own library. */
+export function selectDeletableTrackIds(
+  executor: SqlExecutor,
+  trackIds: readonly string[],
+): Promise<string[]> {
+  return selectIds(
+    executor,
+    `SELECT id FROM tracks WHERE id IN ${JSON_VALUES} AND source <> 'deviceLibrary'`,
+    [JSON.stringify(trackIds)],
+  );
 }

@@ -1,14 +1,26 @@
 import { type QueryClient, queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 import DataLoader from 'dataloader';
 
-import type { Collection, CollectionKind, CollectionReference } from '@/domain/library/collection';
+import type {
+  Collection,
+  CollectionContents,
+  CollectionReference,
+  SegmentKind,
+} from '@/domain/library/collection';
+import type { SearchIndex } from '@/domain/library/search-index';
+import type { CollectionOrder } from '@/domain/library/sort-orders';
 import type { Track } from '@/domain/track';
 import {
-  selectChildCollections,
+  type ContentOrders,
+  selectCollectionContents,
+} from '@/services/library/collection-contents';
+import {
   selectCollection,
   selectCollections,
   selectCollectionTrackIds,
+  selectTrackCollections,
 } from '@/services/library/collection-repository';
+import { type SearchScope, selectSearchIndex } from '@/services/library/search-repository';
 import { selectTracks } from '@/services/library/track-repository';
 import type { StoreContext } from '@/stores/store-context';
 
@@ -21,8 +33,13 @@ export interface LibraryQueries {
   getTrack(trackId: string): LibraryQuery<Track | null>;
   getTrackIds(reference: CollectionReference): LibraryQuery<string[]>;
   getCollection(reference: CollectionReference): LibraryQuery<Collection | null>;
-  getCollections(kind: CollectionKind): LibraryQuery<Collection[]>;
-  getChildCollections(kind: CollectionKind, parentId: string): LibraryQuery<Collection[]>;
+  getCollections(kind: SegmentKind, order: CollectionOrder): LibraryQuery<Collection[]>;
+  getCollectionContents(
+    reference: CollectionReference,
+    orders: ContentOrders,
+  ): LibraryQuery<CollectionContents | null>;
+  getTrackCollections(trackId: string): LibraryQuery<Collection[]>;
+  getSearchIndex(scope: SearchScope): LibraryQuery<SearchIndex>;
 }
 
 /** Creates a database read that invalidateLibraryQueries refreshes. */
@@ -66,11 +83,19 @@ export function createLibraryQueries({ database }: StoreContext): LibraryQueries
       ),
     getCollection: ({ kind, id }) =>
       createLibraryQuery(['collection', kind, id], () => selectCollection(database, { kind, id })),
-    getCollections: (kind) =>
-      createLibraryQuery(['collections', kind], () => selectCollections(database, kind)),
-    getChildCollections: (kind, parentId) =>
-      createLibraryQuery(['collections', kind, parentId], () =>
-        selectChildCollections(database, kind, parentId),
+    getCollections: (kind, order) =>
+      createLibraryQuery(['collections', kind, order], () =>
+        selectCollections(database, kind, order),
       ),
+    getCollectionContents: ({ kind, id }, orders) =>
+      createLibraryQuery(['collectionContents', kind, id, orders], () =>
+        selectCollectionContents(database, { kind, id }, orders),
+      ),
+    getTrackCollections: (trackId) =>
+      createLibraryQuery(['trackCollections', trackId], () =>
+        selectTrackCollections(database, trackId),
+      ),
+    getSearchIndex: (scope) =>
+      createLibraryQuery(['searchIndex', scope], () => selectSearchIndex(database, scope)),
   };
 }

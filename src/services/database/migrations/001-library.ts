@@ -41,6 +41,8 @@ export const CREATE_LIBRARY = `
     albumId TEXT,
     albumArtistId TEXT,
     titleSortKey TEXT NOT NULL,
+    artistSortKey TEXT NOT NULL,
+    albumSortKey TEXT NOT NULL,
     folderSortKey TEXT NOT NULL,
     searchText TEXT NOT NULL
   );
@@ -54,6 +56,18 @@ export const CREATE_LIBRARY = `
   CREATE INDEX tracksByAlbumId ON tracks (albumId);
   CREATE INDEX tracksByAlbumArtistId ON tracks (albumArtistId);
   CREATE INDEX tracksByTitle ON tracks (titleSortKey, source, id);
+  CREATE INDEX tracksByAddedAt ON tracks (addedAt);
+  CREATE INDEX favouriteTracks ON tracks (titleSortKey) WHERE favourite;
+  CREATE INDEX playedTracks ON tracks (playCount, lastPlayedAt) WHERE playCount > 0;
+  CREATE INDEX videoTracks ON tracks (id) WHERE source = 'video';
+
+  -- Always one row. userId is null while nobody is signed in.
+  CREATE TABLE activeAccount (userId TEXT);
+  INSERT INTO activeAccount VALUES (NULL);
+
+  -- The tracks that playlists and search show: all but the cloud tracks of other accounts.
+  CREATE VIEW visibleTracks AS SELECT * FROM tracks
+    WHERE source <> 'cloud' OR ownerId = (SELECT userId FROM activeAccount);
 
   -- The tracks under Folders, Artists, Albums and Genres. The other sources have their own segment.
   CREATE VIEW libraryTracks AS SELECT * FROM tracks WHERE source IN ('local', 'video');
@@ -66,6 +80,7 @@ export const CREATE_LIBRARY = `
     title TEXT NOT NULL,
     subtitle TEXT NOT NULL,
     sortKey TEXT NOT NULL,
+    searchText TEXT NOT NULL,
     trackCount INTEGER NOT NULL DEFAULT 0,
     durationMs INTEGER NOT NULL DEFAULT 0,
     addedAt INTEGER,

@@ -1,0 +1,63 @@
+import { deleteTracks } from '@/services/library/library-writer';
+import {
+  incrementPlayCount,
+  selectDeletableTrackIds,
+  updateTrack,
+} from '@/services/library/track-repository';
+import type { PlayerStore } from '@/stores/player/player-store';
+import { invalidatePlaylistQueries } from '@/stores/playlists/playlist-queries';
+import type { StoreContext } from '@/stores/store-context';
+
+import { invalidateLibraryQueries, invalidateTrackQuery } from './library-queries';
+
+export interface TrackActions {
+  setFavourite(trackId: string, isFavourite: boolean): Promise<void>;
+  recordPlay(trackId: string): Promise<void>;
+  /**
+   * Deletes the tracks with their files, playlist items and queue items, except tracks of the
+   * device's own library. Resolves to false after it has reported a failure.
+   */
+  deleteTracks(trackIds: readonly string[]): Promise<boolean>;
+}
+
+export function createTrackActions(context: StoreContext, playerStore: PlayerStore): TrackActions {
+  const { database, libraryStorage, logger, queryClient, scheduler, toastStore } = context;
+  const { showError } = toastStore.getState();
+  return {
+    async setFavourite(trackId, isFavourite) {
+      try {
+        await updateTrack(database, trackId, { favourite: isFavourite });
+        invalidateTrackQuery(queryClient, trackId);
+        invalidatePlaylistQueries(queryClient, 'favourites');
+      } catch (error) {
+        showError('Your favourites couldn’t be saved. Try again.', error);
+      }
+    },
+
+    async recordPlay(trackId) {
+      await incrementPlayCount(database, trackId, scheduler.getCurrentTimeMs()).catch(
+        logger.logError,
+      );
+      invalidateTrackQuery(queryClient, trackId);
+      invalidatePlaylistQueries(queryClient, 'mostPlayed');
+    },
+
+    async deleteTracks(requestedIds) {
+      try {
+        const trackIds = await selectDeletableTrackIds(database, requestedIds);
+        const trackIdSet = new Set<string | null>(trackIds);
+        // First, so that the player never holds a file or a row that is gone.
+        await playerStore.getState().removeItems(({ trackId }) => trackIdSet.has(trackId));
+        await libraryStorage.commitChange([], async (transaction) => {
+          await deleteTracks(transaction, trackIds);
+          // These reads wait for the commit, but not for the deletion of thousands of files.
+          invalidateLibraryQueries(queryClient);
+        });
+        return true;
+      } catch (error) {
+        showError('Those songs couldn’t be deleted. Try again.', error);
+        return false;
+      }
+    },
+  };
+}
