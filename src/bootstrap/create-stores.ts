@@ -1,10 +1,13 @@
 import type { AppStores } from '@/stores/app-stores';
 import { createImportStore } from '@/stores/import/import-store';
 import { createLibraryQueries } from '@/stores/library/library-queries';
+import { createLibraryStore } from '@/stores/library/library-store';
 import { createNetworkStore } from '@/stores/network/network-store';
 import { createPositionStore } from '@/stores/player/player-state';
 import { createPlayerStore } from '@/stores/player/player-store';
 import { createEntitlementStore } from '@/stores/premium/entitlement-store';
+import { createPlaylistQueries } from '@/stores/playlists/playlist-queries';
+import { createPlaylistStore } from '@/stores/playlists/playlist-store';
 import { createSettingsStore } from '@/stores/settings/settings-store';
 import type { StoreContext } from '@/stores/store-context';
 
@@ -18,12 +21,17 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
   const positionStore = createPositionStore();
   const createPlayable = createPlayableFactory(context);
   const playerStore = createPlayerStore({ context, positionStore, settingsStore, createPlayable });
+  const libraryStore = await createLibraryStore(context, playerStore);
+  const playlistQueries = createPlaylistQueries(context);
   return {
     entitlementStore,
     importStore: createImportStore(context),
     libraryQueries: createLibraryQueries(context),
+    libraryStore,
     networkStore,
     playerStore,
+    playlistQueries,
+    playlistStore: createPlaylistStore(context, libraryStore, playlistQueries),
     positionStore,
     settingsStore,
     toastStore: context.toastStore,

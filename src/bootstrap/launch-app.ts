@@ -13,6 +13,7 @@ import { createToastStore } from '@/stores/toast/toast-store';
 import { connectAudioOutput } from './connect-audio-output';
 import { connectInterruptions } from './connect-interruptions';
 import { connectMediaSession } from './connect-media-session';
+import { connectPlayCounts } from './connect-play-counts';
 import { connectSharedFiles } from './connect-shared-files';
 import { createStores } from './create-stores';
 
@@ -35,10 +36,11 @@ function createStoreContext(services: AppServices): StoreContext {
 /** Reads the first screen's rows before a long saved queue occupies the database. */
 async function prefetchFirstScreen(
   { queryClient }: StoreContext,
-  { libraryQueries }: AppStores,
+  { libraryQueries, libraryStore }: AppStores,
 ): Promise<void> {
+  const order = libraryStore.getState().collectionOrders.folder;
   await queryClient.prefetchQuery(libraryQueries.getCollection(ALL_SONGS));
-  await queryClient.prefetchQuery(libraryQueries.getChildCollections('folder', ''));
+  await queryClient.prefetchQuery(libraryQueries.getCollections('folder', order));
 }
 
 /** Subscribes each part of the app that reacts to another. */
@@ -46,6 +48,7 @@ function connectStores(context: StoreContext, stores: AppStores): void {
   connectAudioOutput(context, stores);
   connectInterruptions(context, stores);
   connectMediaSession(context, stores);
+  connectPlayCounts(stores);
   connectSharedFiles(context, stores);
 }
 

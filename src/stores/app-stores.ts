@@ -1,9 +1,12 @@
 import type { ImportStore } from './import/import-store';
 import type { LibraryQueries } from './library/library-queries';
+import type { LibraryStore } from './library/library-store';
 import type { NetworkStore } from './network/network-store';
 import type { PositionStore } from './player/player-state';
 import type { PlayerStore } from './player/player-store';
 import type { EntitlementStore } from './premium/entitlement-store';
+import type { PlaylistQueries } from './playlists/playlist-queries';
+import type { PlaylistStore } from './playlists/playlist-store';
 import type { SettingsStore } from './settings/settings-store';
 import type { StoreContext } from './store-context';
 import type { ToastStore } from './toast/toast-store';
@@ -12,8 +15,11 @@ export interface AppStores {
   entitlementStore: EntitlementStore;
   importStore: ImportStore;
   libraryQueries: LibraryQueries;
+  libraryStore: LibraryStore;
   networkStore: NetworkStore;
   playerStore: PlayerStore;
+  playlistQueries: PlaylistQueries;
+  playlistStore: PlaylistStore;
   positionStore: PositionStore;
   settingsStore: SettingsStore;
   toastStore: ToastStore;
