@@ -1,3 +1,6 @@
+/** The audio session stays active while a deadline is at most this far away. */
+export const KEEP_ALIVE_WINDOW_MS = 12 * 60 * 60 * 1000;
+
 export type CancelDeadline = () => void;
 
 /**
@@ -8,8 +11,8 @@ export interface Scheduler {
   /** Milliseconds since the Unix epoch. */
   getCurrentTimeMs(): number;
   /**
-   * Calls `callback` once, when the wall clock reaches `deadlineMs`. The audio session stays active
-   * while a deadline is pending, so use this only for playback, the sleep timer and the alarm.
+   * Calls `callback` once, when the wall clock reaches `deadlineMs`. A pending deadline keeps the
+   * audio session active, so use this only for playback, the sleep timer and the alarm.
    */
   scheduleDeadline(deadlineMs: number, callback: () => void): CancelDeadline;
 }
