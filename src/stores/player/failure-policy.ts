@@ -6,7 +6,7 @@ import { updateTrack } from '@/services/library/track-repository';
 import { invalidateTrackQuery } from '@/stores/library/library-queries';
 import type { StoreContext } from '@/stores/store-context';
 
-import type { PlayerStateAccess } from './player-state';
+import { isAlarmQueue, type PlayerStateAccess } from './player-state';
 
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
@@ -54,6 +54,15 @@ export function createFailurePolicy(
     return { action: 'skip', index };
   }
 
+  /** The alarm tries each of its items once, whatever the reason for the failures. */
+  function chooseAlarmResponse({ userMessage }: PlaybackError): FailureResponse {
+    const state = getState();
+    const index = getNextIndex(state, 'all');
+    if (index === null || skipCount >= state.items.length)
+      return { action: 'stop', message: userMessage };
+    return { action: 'skip', index };
+  }
+
   return {
     recordFailure(error) {
       const { currentMedia } = getState();
@@ -62,6 +71,7 @@ export function createFailurePolicy(
         failureCount++;
         markAvailability(currentMedia, error.reason === 'decode' ? 'unplayable' : 'unavailable');
       }
+      if (isAlarmQueue(getState())) return chooseAlarmResponse(error);
       const response = chooseResponse(error);
       const title = currentMedia ? `“${getMediaTitle(currentMedia)}”` : 'a song';
       const message =

@@ -7,7 +7,7 @@ import type { AudioEngine } from '@/services/audio/audio-engine';
 import { selectMedia } from '@/services/queue/queue-repository';
 
 import type { PlayerDependencies } from './player-dependencies';
-import type { PlayerStateAccess } from './player-state';
+import { isAlarmQueue, type PlayerStateAccess } from './player-state';
 
 export interface PreloadedItem {
   itemId: number;
@@ -37,7 +37,8 @@ export function createNextItemPreloader(
     const transition = chooseTransition(currentMedia, media, settingsStore.getState());
     if (!transition) return;
     preloadedItem = { itemId: item.id, media };
-    engine.setNext({ playable: createPlayable(media), transition });
+    const playable = createPlayable(media, { shouldRetry: !isAlarmQueue(getState()) });
+    engine.setNext({ playable, transition });
   }
 
   return {

@@ -9,7 +9,12 @@ import { selectMedia } from '@/services/queue/queue-repository';
 import { createFailurePolicy } from './failure-policy';
 import { createNextItemPreloader } from './next-item-preloader';
 import type { PlayerDependencies } from './player-dependencies';
-import { isPlaybackActive, type PlayerState, type PlayerStateAccess } from './player-state';
+import {
+  isAlarmQueue,
+  isPlaybackActive,
+  type PlayerState,
+  type PlayerStateAccess,
+} from './player-state';
 
 export interface LoadOptions {
   shouldPlay: boolean;
@@ -63,7 +68,8 @@ export function createPlaybackController(
     if (!isPlaybackActive(getState())) return;
     if (!currentMedia)
       return handleFailure(new PlaybackError('missing', `No media for item.id ${item.id}`));
-    engine.play(createPlayable(currentMedia), positionStore.getState().positionMs / 1000);
+    const playable = createPlayable(currentMedia, { shouldRetry: !isAlarmQueue(getState()) });
+    engine.play(playable, positionStore.getState().positionMs / 1000);
     preloader.updateNextItem();
   }
 

@@ -5,10 +5,15 @@ import type { StoreContext } from '@/stores/store-context';
 
 import type { PositionStore } from './player-state';
 
+export interface PlayableOptions {
+  /** False for the alarm's queue: the alarm falls back to another source instead. */
+  shouldRetry: boolean;
+}
+
 export interface PlayerDependencies {
   context: StoreContext;
   positionStore: PositionStore;
   settingsStore: SettingsStore;
   /** Chooses the decoder for `media`, so that the player knows no source in particular. */
-  createPlayable(media: Media): Playable;
+  createPlayable(media: Media, options: PlayableOptions): Playable;
 }

@@ -7,7 +7,7 @@ import {
 import type { StoreContext } from '@/stores/store-context';
 
 import type { PlaybackController } from './playback-controller';
-import type { PlayerStateAccess } from './player-state';
+import { getListenerSnapshot, isAlarmQueue, type PlayerStateAccess } from './player-state';
 
 const POSITION_SAVE_INTERVAL_MS = 5000;
 
@@ -15,8 +15,9 @@ const POSITION_SAVE_INTERVAL_MS = 5000;
 export async function persistPlayer(
   { database, logger }: StoreContext,
   controller: PlaybackController,
-  { getState, subscribe, positionStore }: PlayerStateAccess,
+  access: PlayerStateAccess,
 ): Promise<void> {
+  const { getState, subscribe, positionStore } = access;
   let savedSnapshot = await database.runTransaction(async (transaction) => {
     await deleteUnqueuedStations(transaction);
     return selectPlayerSnapshot(transaction);
@@ -26,7 +27,7 @@ export async function persistPlayer(
 
   async function saveSnapshot(): Promise<void> {
     isSavePending = false;
-    const snapshot = { ...getState(), ...positionStore.getState() };
+    const snapshot = getListenerSnapshot(access);
     await database.runTransaction((transaction) =>
       updatePlayerSnapshot(transaction, savedSnapshot.items, snapshot),
     );
@@ -43,6 +44,7 @@ export async function persistPlayer(
   const loading = controller.loadItem(queueState, { shouldPlay: false, positionMs });
   subscribe(requestSave);
   positionStore.subscribe((position) => {
+    if (isAlarmQueue(getState())) return;
     const unsavedMs = Math.abs(position.positionMs - savedSnapshot.positionMs);
     if (getState().status !== 'playing' || unsavedMs >= POSITION_SAVE_INTERVAL_MS) requestSave();
   });

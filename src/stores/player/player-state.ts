@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Media } from '@/domain/media';
 import type { PlaybackFailureReason } from '@/domain/playback/playback-error';
 import { EMPTY_QUEUE, getNextIndex, type Queue, type RepeatMode } from '@/domain/queue/queue';
+import type { PlayerSnapshot } from '@/services/queue/queue-repository';
 
 /** `loading` lasts from a command to play until audio flows, and returns while a source stalls. */
 export type PlayerStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'error';
@@ -22,6 +23,8 @@ export interface PlayerState extends Queue {
   streamTitle: string | null;
   /** Set while `status` is `error`. */
   failure: PlayerFailure | null;
+  /** The listener's queue, while the alarm's queue replaces it. */
+  suspendedQueue: PlayerSnapshot | null;
 }
 
 /** Separate from PlayerState, so that its four updates a second reach only what displays it. */
@@ -45,11 +48,29 @@ export const INITIAL_PLAYER_STATE: PlayerState = {
   currentMedia: null,
   streamTitle: null,
   failure: null,
+  suspendedQueue: null,
 };
 
 /** True from a command to play until a pause, the end of the queue or a failure. */
 export function isPlaybackActive({ status }: Pick<PlayerState, 'status'>): boolean {
   return status === 'loading' || status === 'playing';
+}
+
+export function isAlarmQueue({ suspendedQueue }: PlayerState): boolean {
+  return suspendedQueue !== null;
+}
+
+/** Returns the listener's queue and position, also while the alarm's queue replaces them. */
+export function getListenerSnapshot({
+  getState,
+  positionStore,
+}: PlayerStateAccess): PlayerSnapshot {
+  const { suspendedQueue, items, currentIndex, shuffle, shuffleSeed, nextItemId, repeat } =
+    getState();
+  const { positionMs } = positionStore.getState();
+  return (
+    suspendedQueue ?? { items, currentIndex, shuffle, shuffleSeed, nextItemId, repeat, positionMs }
+  );
 }
 
 export function hasNextItem(state: PlayerState): boolean {

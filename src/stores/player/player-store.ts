@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { type AlarmQueueActions, createAlarmQueueActions } from './alarm-queue-actions';
 import { createPlaybackController } from './playback-controller';
 import type { PlayerDependencies } from './player-dependencies';
 import { persistPlayer } from './player-persistence';
@@ -7,7 +8,8 @@ import { INITIAL_PLAYER_STATE, type PlayerState, type PlayerStateAccess } from '
 import { createQueueActions, type QueueActions } from './queue-actions';
 import { createTransportActions, type TransportActions } from './transport-actions';
 
-export interface PlayerStoreState extends PlayerState, TransportActions, QueueActions {
+export interface PlayerStoreState
+  extends PlayerState, TransportActions, QueueActions, AlarmQueueActions {
   /** Called once, at launch. */
   restoreSavedQueue(): Promise<void>;
 }
@@ -19,10 +21,12 @@ export function createPlayerStore(dependencies: PlayerDependencies): PlayerStore
   return createStore<PlayerStoreState>((setState, getState, { subscribe }) => {
     const access: PlayerStateAccess = { getState, setState, subscribe, positionStore };
     const controller = createPlaybackController(dependencies, access);
+    const alarmQueueActions = createAlarmQueueActions(controller, access);
     return {
       ...INITIAL_PLAYER_STATE,
       ...createTransportActions(controller, access),
-      ...createQueueActions(controller, access),
+      ...createQueueActions(controller, access, alarmQueueActions),
+      ...alarmQueueActions,
       restoreSavedQueue: () => persistPlayer(context, controller, access),
     };
   });

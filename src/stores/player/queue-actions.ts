@@ -20,7 +20,9 @@ import {
   shuffleAllItems,
   shuffleUpcomingItems,
 } from '@/domain/queue/shuffle';
+import type { PlayerSnapshot } from '@/services/queue/queue-repository';
 
+import type { AlarmQueueActions } from './alarm-queue-actions';
 import type { PlaybackController } from './playback-controller';
 import { isPlaybackActive, type PlayerStateAccess } from './player-state';
 
@@ -41,9 +43,19 @@ export interface QueueActions {
   toggleShuffle(): void;
 }
 
+function removeSnapshotItems(
+  snapshot: PlayerSnapshot,
+  shouldRemove: (item: QueueItem) => boolean,
+): PlayerSnapshot {
+  const queue = removeQueueItems(snapshot, shouldRemove);
+  const isSameItem = getCurrentItem(queue)?.id === getCurrentItem(snapshot)?.id;
+  return { ...snapshot, ...queue, positionMs: isSameItem ? snapshot.positionMs : 0 };
+}
+
 export function createQueueActions(
   controller: PlaybackController,
-  { getState }: PlayerStateAccess,
+  { getState, setState }: PlayerStateAccess,
+  { keepAlarmQueue }: AlarmQueueActions,
 ): QueueActions {
   /** Loads the current item of `queue` only if it is another item than before. */
   async function commitQueue(queue: Queue, { shouldPlay = false } = {}): Promise<void> {
@@ -54,11 +66,13 @@ export function createQueueActions(
   return {
     async playQueue(input, startIndex = 0) {
       if (!input.references[startIndex]) return;
+      keepAlarmQueue();
       await commitQueue(replaceQueue(getState(), input, startIndex), { shouldPlay: true });
     },
 
     async shufflePlayQueue(input) {
       if (input.references.length === 0) return;
+      keepAlarmQueue();
       const queue = shuffleAllItems(replaceQueue(getState(), input, 0), random(MAX_SHUFFLE_SEED));
       await commitQueue(queue, { shouldPlay: true });
     },
@@ -69,6 +83,9 @@ export function createQueueActions(
       controller.applyEdit(moveQueueItem(getState(), fromIndex, toIndex)),
 
     removeItems(shouldRemove) {
+      const { suspendedQueue } = getState();
+      if (suspendedQueue)
+        setState({ suspendedQueue: removeSnapshotItems(suspendedQueue, shouldRemove) });
       const state = getState();
       const hasLaterItem = !state.items.slice(state.currentIndex).every(shouldRemove);
       const shouldPlay = isPlaybackActive(state) && (hasLaterItem || state.repeat !== 'off');
