@@ -18,6 +18,7 @@ import { createNativeMediaSession } from '@/services/media-session/native-media-
 import { createNetInfoNetworkMonitor } from '@/services/network/netinfo-network-monitor';
 import { timerScheduler } from '@/services/scheduler/timer-scheduler';
 import { addBecomingNoisyListener } from '@modules/device-audio/becoming-noisy';
+import { createNativeScheduler } from '@/services/scheduler/native-scheduler';
 
 export function createDeviceServices(): AppServices {
   const dataDirectory = getDataDirectory();
@@ -39,6 +40,6 @@ export function createDeviceServices(): AppServices {
       addBecomingNoisyListener,
     }),
     networkMonitor: createNetInfoNetworkMonitor(),
-    scheduler: timerScheduler,
+    scheduler: createNativeScheduler(audioOutput, consoleLogger),
   };
 }

@@ -1,5 +1,6 @@
 import type { BaseAudioContext, GainNode } from 'react-native-audio-api';
 
+import { createEmitter, type Unsubscribe } from '@/services/async/emitter';
 import { createTaskQueue } from '@/services/async/task-queue';
 import type { Logger } from '@/services/logging/logger';
 
@@ -23,19 +24,28 @@ export interface AudioOutput extends Pick<AudioDriver, 'context' | 'createStereo
   acquire(): ReleaseOutput;
   /** Starts rendering again after the system has stopped it, if the output is still acquired. */
   restart(): void;
+  /** Calls `listener` each time a request to render has succeeded. */
+  subscribeToStart(listener: () => void): Unsubscribe;
 }
 
 export function createAudioOutput(driver: AudioDriver, logger: Logger): AudioOutput {
   const enqueueTask = createTaskQueue();
   const holders = new Set<symbol>();
+  const startEmitter = createEmitter();
+
+  async function startDriver(): Promise<void> {
+    await driver.start();
+    startEmitter.emit();
+  }
 
   function synchronizeDriver(): void {
-    enqueueTask(() => (holders.size > 0 ? driver.start() : driver.stop())).catch(logger.logError);
+    enqueueTask(() => (holders.size > 0 ? startDriver() : driver.stop())).catch(logger.logError);
   }
 
   return {
     context: driver.context,
     createStereoGain: driver.createStereoGain,
+    subscribeToStart: startEmitter.subscribe,
     acquire() {
       const holder = Symbol('output holder');
       holders.add(holder);

@@ -7,7 +7,7 @@ import type { AppServices } from '@/services/app-services';
 import { createNativeAudio } from '@/services/audio/native-audio';
 import { selectIds } from '@/services/database/json-sql';
 import { consoleLogger } from '@/services/logging/logger';
-import { timerScheduler } from '@/services/scheduler/timer-scheduler';
+import { createNativeScheduler } from '@/services/scheduler/native-scheduler';
 import {
   captureOutput,
   measureAmplitude,
@@ -31,7 +31,7 @@ export async function launchNativeApp(
     ...(await createTestServices(createRunDirectory())),
     ...audio,
     logger: consoleLogger,
-    scheduler: timerScheduler,
+    scheduler: createNativeScheduler(audio.audioOutput, consoleLogger),
   };
   const services = { ...defaultServices, ...getOverrides(defaultServices) };
   const app = await launchApp(services);
