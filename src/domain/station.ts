@@ -1,14 +1,21 @@
-export interface Station {
-  stationId: string;
-  name: string;
-  streamUrl: string;
+import * as z from 'zod';
+
+export const stationSchema = z.object({
+  stationId: z.string().min(1),
+  name: z.string().min(1),
+  /** The decoder also opens file URLs, so no other scheme may reach it. */
+  streamUrl: z.string().regex(/^https?:\/\//),
   /** Comma-separated. */
-  tags: string;
-  countryCode: string;
-  codec: string;
+  tags: z.string(),
+  countryCode: z.string(),
+  codec: z.string(),
   /** In kbit/s; 0 if unknown. */
-  bitrate: number;
-  favicon: string;
-  favourite: boolean;
-  lastPlayedAt: number | null;
-}
+  bitrate: z.int().nonnegative(),
+  favicon: z.string(),
+  /** Current only in the station store. A search result or a queued copy is a snapshot. */
+  favourite: z.boolean(),
+  /** Current only in the recents of the station store. */
+  lastPlayedAt: z.number().nullable(),
+});
+
+export type Station = z.infer<typeof stationSchema>;
