@@ -8,6 +8,7 @@ import { createPlayerStore } from '@/stores/player/player-store';
 import { createEntitlementStore } from '@/stores/premium/entitlement-store';
 import { createPlaylistQueries } from '@/stores/playlists/playlist-queries';
 import { createPlaylistStore } from '@/stores/playlists/playlist-store';
+import { createStationStore } from '@/stores/radio/station-store';
 import { createSettingsStore } from '@/stores/settings/settings-store';
 import type { StoreContext } from '@/stores/store-context';
 
@@ -23,6 +24,7 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
   const playerStore = createPlayerStore({ context, positionStore, settingsStore, createPlayable });
   const libraryStore = await createLibraryStore(context, playerStore);
   const playlistQueries = createPlaylistQueries(context);
+  const stationStore = await createStationStore(context, playerStore);
   return {
     entitlementStore,
     importStore: createImportStore(context),
@@ -34,6 +36,7 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
     playlistStore: createPlaylistStore(context, libraryStore, playlistQueries),
     positionStore,
     settingsStore,
+    stationStore,
     toastStore: context.toastStore,
   };
 }

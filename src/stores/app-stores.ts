@@ -7,6 +7,7 @@ import type { PlayerStore } from './player/player-store';
 import type { EntitlementStore } from './premium/entitlement-store';
 import type { PlaylistQueries } from './playlists/playlist-queries';
 import type { PlaylistStore } from './playlists/playlist-store';
+import type { StationStore } from './radio/station-store';
 import type { SettingsStore } from './settings/settings-store';
 import type { StoreContext } from './store-context';
 import type { ToastStore } from './toast/toast-store';
@@ -22,6 +23,7 @@ export interface AppStores {
   playlistStore: PlaylistStore;
   positionStore: PositionStore;
   settingsStore: SettingsStore;
+  stationStore: StationStore;
   toastStore: ToastStore;
 }
 
