@@ -1,3 +1,4 @@
+import { formatStationDescription } from './radio/station-labels';
 import type { Station } from './station';
 import { getArtistLabel, type Track } from './track';
 
@@ -20,7 +21,8 @@ export function getMediaTitle(media: Media): string {
 }
 
 export function getMediaSubtitle(media: Media, streamTitle: string | null): string {
-  return media.kind === 'track' ? getArtistLabel(media.track) : (streamTitle ?? 'Live radio');
+  if (media.kind === 'track') return getArtistLabel(media.track);
+  return streamTitle ?? formatStationDescription(media.station);
 }
 
 /** Returns 0 for a live stream. */

@@ -34,13 +34,17 @@ function createRouteContext() {
   return Object.assign(loadRoute, { keys: () => keys });
 }
 
-/** Renders the real routes on `app`, starting at `url`. */
-export async function renderApp(app: TestApp, url = '/') {
+export function renderRoutes(app: TestApp, url: string) {
   render(
     <LaunchGate launch={Promise.resolve(app)}>
       <ExpoRoot context={createRouteContext()} location={url} />
     </LaunchGate>,
   );
+}
+
+/** Renders the real routes on `app`, starting at `url`, and waits for the tabs. */
+export async function renderApp(app: TestApp, url = '/') {
+  renderRoutes(app, url);
   await screen.findByRole('tab', { name: 'Settings', includeHiddenElements: true });
 }
 

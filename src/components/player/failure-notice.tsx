@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -11,8 +11,16 @@ import { COMPACT_FONT_SCALE, GAPS, INSETS } from '@/styles/metrics';
 
 /** Replaces the seek bar and the transport buttons after playback has failed. */
 export function FailureNotice({ message }: { message: string }): ReactElement {
-  const { play, skipToNext } = useStores().playerStore.getState();
+  const { playerStore, toastStore } = useStores();
+  const { play, skipToNext } = playerStore.getState();
   const canSkip = useStoreState('playerStore', hasNextItem);
+
+  // The same message is also a toast, for when another screen is in front.
+  useEffect(() => {
+    const { toast, dismissToast } = toastStore.getState();
+    if (toast?.message === message) dismissToast();
+  }, [toastStore, message]);
+
   return (
     <Card style={styles.card}>
       <View accessible role="alert" style={styles.row}>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { formatStationQuality } from '@/domain/radio/station-labels';
 import type { Station } from '@/domain/station';
-import { joinDetails } from '@/domain/text/format';
 import { useStoreState } from '@/hooks/use-app';
 import { createStylesHook } from '@/hooks/use-theme';
 import { GAPS, RADII } from '@/styles/metrics';
@@ -12,7 +12,6 @@ import { GAPS, RADII } from '@/styles/metrics';
 export function LiveIndicator({ station }: { station: Station }): ReactElement {
   const styles = useStyles();
   const isConnecting = useStoreState('playerStore', (state) => state.status === 'loading');
-  const format = joinDetails(station.codec, station.bitrate > 0 && `${station.bitrate} kbps`);
   return (
     <View style={styles.indicator}>
       <View style={styles.row}>
@@ -26,7 +25,7 @@ export function LiveIndicator({ station }: { station: Station }): ReactElement {
         <View style={styles.line} />
       </View>
       <AppText variant="micro" color="secondaryText">
-        {isConnecting ? 'Connecting…' : format}
+        {isConnecting ? 'Connecting…' : formatStationQuality(station)}
       </AppText>
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { StationTile } from '@/components/radio/station-tile';
 import { Cover } from '@/components/ui/cover';
 import type { Media } from '@/domain/media';
 
@@ -10,6 +11,6 @@ interface MediaCoverProps {
 }
 
 export function MediaCover({ media, ...props }: MediaCoverProps): ReactElement {
-  if (media.kind === 'station') return <Cover artworkPaths={[]} fallbackIcon="radio" {...props} />;
+  if (media.kind === 'station') return <StationTile station={media.station} {...props} />;
   return <Cover artworkPaths={[media.track.artworkPath]} {...props} />;
 }

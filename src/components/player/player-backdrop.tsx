@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Media } from '@/domain/media';
 import { useServices } from '@/hooks/use-app';
 import { PLAYER_SCRIM, RADIO_SCRIM, TILE_GRADIENTS } from '@/styles/gradients';
+import { getStationGradient } from '@/styles/radio';
 
 const BLUR_RADIUS = 70;
 const CROSS_DISSOLVE_MS = 400;
@@ -17,7 +18,7 @@ export function PlayerBackdrop({ media }: { media: Media }): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <LinearGradient
-        colors={isStation ? TILE_GRADIENTS.teal : TILE_GRADIENTS.orange}
+        colors={isStation ? getStationGradient(media.station) : TILE_GRADIENTS.orange}
         style={StyleSheet.absoluteFill}
       />
       {artworkPath !== null && (

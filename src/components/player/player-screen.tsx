@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { OverlayScreen } from '@/components/ui/overlay-screen';
-import { getMediaSubtitle, getMediaTitle, type Media } from '@/domain/media';
+import type { Media } from '@/domain/media';
 import { useStoreState } from '@/hooks/use-app';
 import { GAPS, INSETS } from '@/styles/metrics';
 
@@ -35,7 +35,6 @@ function TransportPanel({ media }: { media: Media }): ReactElement {
 
 export function PlayerScreen(): ReactElement {
   const media = useStoreState('playerStore', (state) => state.currentMedia);
-  const streamTitle = useStoreState('playerStore', (state) => state.streamTitle);
   if (!media) {
     return (
       <OverlayScreen isDismissible>
@@ -53,7 +52,7 @@ export function PlayerScreen(): ReactElement {
       <PlayerHeader />
       <SkipSwipeArea>
         <PlayerCover media={media} />
-        <PlayerTitle title={getMediaTitle(media)} subtitle={getMediaSubtitle(media, streamTitle)} />
+        <PlayerTitle media={media} />
       </SkipSwipeArea>
       <View style={styles.controls}>
         <TransportPanel media={media} />

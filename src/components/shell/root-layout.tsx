@@ -15,6 +15,8 @@ import { useStoreState } from '@/hooks/use-app';
 import { ThemeContext } from '@/providers/theme-context';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '@/styles/colors';
 
+import { ErrorScreen } from './error-screen';
+
 /** A route's group decides how it is presented: (sheets) and (overlays) cover the tabs. */
 function getScreenOptions(
   routeName: string,
@@ -45,7 +47,10 @@ export function RootLayout(): ReactElement {
       <ThemeContext value={theme}>
         <ThemeProvider value={theme.isDark ? DarkTheme : DefaultTheme}>
           <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-          <Stack screenOptions={({ route }) => getScreenOptions(route.name, isMotionReduced)} />
+          <Stack
+            unstable_screenErrorBoundary={ErrorScreen}
+            screenOptions={({ route }) => getScreenOptions(route.name, isMotionReduced)}
+          />
         </ThemeProvider>
       </ThemeContext>
     </GestureHandlerRootView>

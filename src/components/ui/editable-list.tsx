@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ReorderableList, {
   type ReorderableListProps,
   useIsActive,
@@ -45,10 +45,13 @@ export function DragHandle({ title }: { title: string }): ReactElement {
   if (!rowEdits) throw new Error('DragHandle was rendered outside EditableList');
   const { index, itemCount, onMove, onRemove } = rowEdits;
 
-  function handlePressIn(): void {
-    triggerHaptic();
-    startDrag();
-  }
+  // This gesture only observes the touch. The list's own pan gesture then moves the row.
+  const touchGesture = Gesture.Manual()
+    .runOnJS(true)
+    .onTouchesDown(() => {
+      triggerHaptic();
+      startDrag();
+    });
 
   function performAction(actionName: string): void {
     if (actionName === 'remove') return onRemove(index);
@@ -57,24 +60,26 @@ export function DragHandle({ title }: { title: string }): ReactElement {
   }
 
   return (
-    <Pressable
-      accessibilityRole="adjustable"
-      aria-label={`Reorder ${title}`}
-      aria-valuemin={1}
-      aria-valuemax={itemCount}
-      aria-valuenow={index + 1}
-      aria-valuetext={`${index + 1} of ${itemCount}`}
-      accessibilityActions={HANDLE_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) => performAction(nativeEvent.actionName)}
-      onPressIn={handlePressIn}
-      style={styles.handle}
-    >
-      <Icon
-        name="reorder-three-outline"
-        size={24}
-        color={isLifted ? 'accentFill' : 'tertiaryText'}
-      />
-    </Pressable>
+    <GestureDetector gesture={touchGesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={`Reorder ${title}`}
+        aria-valuemin={1}
+        aria-valuemax={itemCount}
+        aria-valuenow={index + 1}
+        aria-valuetext={`${index + 1} of ${itemCount}`}
+        accessibilityActions={HANDLE_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => performAction(nativeEvent.actionName)}
+        style={styles.handle}
+      >
+        <Icon
+          name="reorder-three-outline"
+          size={24}
+          color={isLifted ? 'accentFill' : 'tertiaryText'}
+        />
+      </View>
+    </GestureDetector>
   );
 }
 

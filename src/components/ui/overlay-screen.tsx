@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,8 +12,6 @@ import { GAPS } from '@/styles/metrics';
 import { closeScreen } from './navigation';
 import { ToastHost } from './toast-host';
 import { useDismissGesture } from './use-dismiss-gesture';
-
-const TOAST_OFFSET = 88;
 
 interface OverlayScreenProps {
   /** A dark theme, used whatever the app's theme is. */
@@ -33,6 +31,8 @@ export function OverlayScreen({
   children,
 }: OverlayScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // The controls are in the lower half.
+  const toastOffset = useWindowDimensions().height / 2;
   const offsetY = useSharedValue(0);
   const dismissGesture = useDismissGesture(offsetY).enabled(isDismissible);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
@@ -55,7 +55,7 @@ export function OverlayScreen({
             {children}
           </Animated.View>
         </GestureDetector>
-        <ToastHost bottomOffset={frameStyle.paddingBottom + TOAST_OFFSET} />
+        <ToastHost bottomOffset={toastOffset} />
       </ThemeContext>
     </GestureHandlerRootView>
   );
