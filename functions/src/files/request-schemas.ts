@@ -1,0 +1,56 @@
+import * as z from 'zod';
+
+import { AUDIO_FORMATS } from '@/domain/track';
+import { LIMITS } from '@functions/limits';
+
+const textSchema = z.string().max(LIMITS.maxTextLength);
+const nullableNumberSchema = z.number().nonnegative().nullable();
+const byteCountSchema = z.int().positive();
+const contentHashSchema = z
+  .string()
+  .regex(/^[0-9a-f]{32}$/, 'expected an MD5 in lowercase hexadecimal');
+
+export const fileMetadataSchema = z.object({
+  fileName: textSchema.min(1),
+  // A file over the size limit is refused with 403 `quota`, after the premium check.
+  byteCount: byteCountSchema,
+  contentHash: contentHashSchema,
+  tags: z.object({
+    title: textSchema,
+    artist: textSchema,
+    album: textSchema,
+    albumArtist: textSchema,
+    isCompilation: z.boolean(),
+    genre: textSchema,
+    year: nullableNumberSchema,
+    trackNumber: nullableNumberSchema,
+    discNumber: nullableNumberSchema,
+  }),
+  properties: z.object({
+    format: z.enum(AUDIO_FORMATS),
+    durationMs: z.number().nonnegative(),
+    sampleRate: nullableNumberSchema,
+    sampleCount: nullableNumberSchema,
+    bitDepth: nullableNumberSchema,
+    bitrateKbps: nullableNumberSchema,
+  }),
+  artwork: z
+    .object({
+      byteCount: byteCountSchema.max(LIMITS.maxArtworkByteCount),
+      contentHash: contentHashSchema,
+      extension: z.enum(['jpg', 'png', 'webp', 'gif', 'bmp']),
+    })
+    .nullable(),
+});
+
+export const fileKeySchema = z.object({
+  key: z.string().regex(/^[A-Za-z0-9]{1,64}$/, 'expected a key from createUpload or listCloud'),
+});
+
+export const listCloudSchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^\d{1,15}_[A-Za-z0-9]{1,64}$/, 'expected a nextCursor from listCloud')
+    .optional(),
+  pageSize: z.int().min(1).max(LIMITS.maxPageSize).optional(),
+});
