@@ -1,22 +1,42 @@
-// `npm run dev`: runs each development process, and stops them all when one of them exits.
-import { type ChildProcess, spawn } from 'node:child_process';
+// `npm run dev`: runs the backend and Metro side by side, and stops both when one of them exits.
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
 
-const childProcesses: ChildProcess[] = [];
+import { createProcessGroup } from './process-group';
+import { DEV_HOST, LOOPBACK_HOST } from './server/listen-host';
 
-function stopProcesses(): void {
-  childProcesses.forEach((childProcess) => childProcess.kill());
+const localAddresses = Object.values(networkInterfaces())
+  .flatMap((addresses) => addresses ?? [])
+  .filter(({ family }) => family === 'IPv4')
+  .map(({ address }) => address);
+
+// A wildcard such as 0.0.0.0 is no use as the host of a signed URL.
+if (!localAddresses.includes(DEV_HOST)) {
+  console.error(
+    `DUSKDIAL_DEV_HOST must be one of ${localAddresses.join(', ')}, received ${DEV_HOST}`,
+  );
+  process.exit(1);
 }
 
-function startProcess(command: string, commandArguments: string[]): void {
-  const env = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', BROWSER: 'none', ...process.env };
-  const childProcess = spawn(command, commandArguments, { cwd: __dirname, env, stdio: 'inherit' });
-  childProcess.on('exit', (exitCode) => {
-    process.exitCode ||= exitCode ?? 0;
-    stopProcesses();
-  });
-  childProcesses.push(childProcess);
-}
+const metroHostType = DEV_HOST === LOOPBACK_HOST ? 'localhost' : 'lan';
+const processGroup = createProcessGroup();
 
-process.on('SIGINT', stopProcesses).on('SIGTERM', stopProcesses);
-startProcess('tsx', ['server/main.ts']);
-startProcess('expo', ['start', '--web', '--dev-client', '--port', '8081']);
+processGroup.startRequired(process.execPath, [
+  '--import',
+  'tsx',
+  join(__dirname, 'backend/main.ts'),
+]);
+processGroup.startRequired(
+  'expo',
+  ['start', '--web', '--dev-client', '--port', '8081', '--host', metroHostType],
+  {
+    cwd: __dirname,
+    env: {
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_OFFLINE: '1',
+      BROWSER: 'none',
+      REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST,
+      ...process.env,
+    },
+  },
+);
