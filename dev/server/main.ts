@@ -2,16 +2,17 @@
 import cors from 'cors';
 import express from 'express';
 
+import { createBackendRouter } from '@dev/backend/backend-routes';
 import { DEV_SERVER_PORT } from '@dev/dev-server-port';
 
+import { DEV_HOST } from './listen-host';
 import { createSampleRouter } from './sample-routes';
-
-const host = process.env.DUSKDIAL_DEV_HOST ?? '127.0.0.1';
 
 express()
   .use(cors({ exposedHeaders: '*' }))
   .use('/samples', createSampleRouter())
-  .listen(DEV_SERVER_PORT, host, (error) => {
+  .use(createBackendRouter())
+  .listen(DEV_SERVER_PORT, DEV_HOST, (error) => {
     if (error) throw error;
-    console.log(`Dev server on http://${host}:${DEV_SERVER_PORT}`);
+    console.log(`Dev server on http://${DEV_HOST}:${DEV_SERVER_PORT}`);
   });
