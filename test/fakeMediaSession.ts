@@ -8,12 +8,16 @@ export function createFakeMediaSession() {
     nowPlaying: null as NowPlaying | null,
     updateCount: 0,
     focusRequestCount: 0,
+    isMixingEnabled: false,
     setNowPlaying(nowPlaying: NowPlaying | null) {
       session.nowPlaying = nowPlaying;
       session.updateCount++;
     },
     requestAudioFocus() {
       session.focusRequestCount++;
+    },
+    setMixingEnabled(isEnabled: boolean) {
+      session.isMixingEnabled = isEnabled;
     },
     subscribe: emitter.subscribe,
     emitEvent: emitter.emit,

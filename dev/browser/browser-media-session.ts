@@ -6,5 +6,6 @@ import type { MediaSession } from '@/services/media-session/media-session';
 export const browserMediaSession: MediaSession = {
   setNowPlaying: noop,
   requestAudioFocus: noop,
+  setMixingEnabled: noop,
   subscribe: () => noop,
 };

@@ -33,5 +33,7 @@ export interface MediaSession {
   setNowPlaying(nowPlaying: NowPlaying | null): void;
   /** Pauses other apps. Call it each time playback starts. */
   requestAudioFocus(): void;
+  /** Without mixing, the iOS system player and the app's audio session interrupt each other. */
+  setMixingEnabled(isEnabled: boolean): void;
   subscribe(listener: (event: MediaSessionEvent) => void): Unsubscribe;
 }

@@ -80,6 +80,12 @@ export function createNativeMediaSession({
       enqueueTask(synchronizeNotification).catch(logger.logError);
     },
     requestAudioFocus: () => setAudioFocus(true),
+    setMixingEnabled: (isEnabled) =>
+      AudioManager.setAudioSessionOptions({
+        iosCategory: 'playback',
+        iosMode: 'default',
+        iosOptions: isEnabled ? ['mixWithOthers'] : [],
+      }),
     subscribe: emitter.subscribe,
   };
 }

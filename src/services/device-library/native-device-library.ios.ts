@@ -1,0 +1,23 @@
+import type { DeviceItem } from '@/domain/device-library/device-item';
+import { musicLibraryModule, type Song } from '@modules/device-audio/music-library';
+
+import type { DeviceLibrary } from './device-library';
+
+function convertSong({ persistentId, durationSec, addedAt, ...rawTags }: Song): DeviceItem {
+  return {
+    id: persistentId,
+    uri: persistentId,
+    fileName: '',
+    durationMs: Math.round(durationSec * 1000),
+    changedAt: Math.round(addedAt),
+    rawTags,
+  };
+}
+
+export const nativeDeviceLibrary: DeviceLibrary = {
+  getPermission: () => musicLibraryModule.getPermission(),
+  requestPermission: () => musicLibraryModule.requestPermission(),
+  listItems: async (offset, limit) =>
+    (await musicLibraryModule.listSongs(offset, limit)).map(convertSong),
+  readDetails: async (uri) => ({ artwork: await musicLibraryModule.readArtwork(uri) }),
+};
