@@ -21,18 +21,28 @@ module.exports = {
   ios: {
     bundleIdentifier: BUNDLE_IDENTIFIER,
     infoPlist: {
+      NSAppleMusicUsageDescription: 'Duskdial lists and plays the songs in your music library.',
       UIFileSharingEnabled: true,
       LSSupportsOpeningDocumentsInPlace: true,
     },
   },
   android: {
     package: BUNDLE_IDENTIFIER,
+    // expo-media-library declares these too, but the app only reads audio.
+    blockedPermissions: [
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: getAssetPath('images/adaptive-icon.png'),
       backgroundColor: '#2A1D48',
     },
   },
   plugins: [
+    [
+      'expo-media-library',
+      { granularPermissions: ['audio'], photosPermission: false, savePhotosPermission: false },
+    ],
     'expo-router',
     [
       'expo-splash-screen',

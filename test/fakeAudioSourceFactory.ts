@@ -80,9 +80,17 @@ function createFakeSource(
 /** Sources that emit the native source's events as `scheduler` advances. */
 export function createFakeAudioSourceFactory(scheduler: Scheduler, driver: AudioDriver) {
   const sources: ReturnType<typeof createFakeSource>[] = [];
+
+  function openFakeSource(audio: FakeAudio, request: SourceRequest) {
+    const source = createFakeSource(scheduler, driver, audio, request);
+    sources.push(source);
+    return source;
+  }
+
   return {
     /** Every source that was opened, in order. */
     sources,
+    openFakeSource,
     getAudibleTitles: () =>
       sources.filter(({ state }) => state === 'playing').map(({ title }) => title),
     getOpenTitles: () =>
@@ -90,9 +98,7 @@ export function createFakeAudioSourceFactory(scheduler: Scheduler, driver: Audio
     async openSource(location: SourceLocation, request: SourceRequest) {
       const audio = readFakeAudio(location);
       if (audio.isCorrupt) throw new Error('openFileSource failed');
-      const source = createFakeSource(scheduler, driver, audio, request);
-      sources.push(source);
-      return source;
+      return openFakeSource(audio, request);
     },
   };
 }

@@ -8,6 +8,7 @@ import { timerScheduler } from '@/services/scheduler/timer-scheduler';
 import { createEmulatorServices } from '@dev/create-emulator-services';
 
 import { createBrowserAudio } from './browser-audio';
+import { browserSystemPlayer, createBrowserDeviceLibrary } from './browser-device-library';
 import { browserFilePicker } from './browser-file-picker';
 import { createBrowserFileStorage } from './browser-file-storage';
 import { browserMediaSession } from './browser-media-session';
@@ -24,6 +25,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     audioSourceFactory,
     cacheStorage,
     database: createExpoDatabase(),
+    deviceLibrary: createBrowserDeviceLibrary(),
     filePicker: browserFilePicker,
     fileStorage,
     keyValueStorage: AsyncStorage,
@@ -31,5 +33,6 @@ export async function createBrowserServices(): Promise<AppServices> {
     mediaSession: browserMediaSession,
     networkMonitor: browserNetworkMonitor,
     scheduler: timerScheduler,
+    systemPlayer: browserSystemPlayer,
   };
 }

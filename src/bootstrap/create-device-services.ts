@@ -6,6 +6,7 @@ import { createNativeAudio } from '@/services/audio/native-audio';
 import { readBackendConfig } from '@/services/backend/backend-config';
 import { createBackendServices } from '@/services/backend/create-backend-services';
 import { createExpoDatabase } from '@/services/database/expo-database';
+import { nativeDeviceLibrary } from '@/services/device-library/native-device-library';
 import { expoFilePicker } from '@/services/files/expo-file-picker';
 import {
   createExpoFileStorage,
@@ -16,9 +17,11 @@ import { nativeAppLifecycle } from '@/services/lifecycle/native-app-lifecycle';
 import { consoleLogger } from '@/services/logging/logger';
 import { createNativeMediaSession } from '@/services/media-session/native-media-session';
 import { createNetInfoNetworkMonitor } from '@/services/network/netinfo-network-monitor';
-import { timerScheduler } from '@/services/scheduler/timer-scheduler';
-import { addBecomingNoisyListener } from '@modules/device-audio/becoming-noisy';
 import { createNativeScheduler } from '@/services/scheduler/native-scheduler';
+import { timerScheduler } from '@/services/scheduler/timer-scheduler';
+import { createNativeSystemPlayer } from '@/services/system-player/native-system-player';
+import { addBecomingNoisyListener } from '@modules/device-audio/becoming-noisy';
+import { systemPlayerModule } from '@modules/device-audio/system-player';
 
 export function createDeviceServices(): AppServices {
   const dataDirectory = getDataDirectory();
@@ -30,6 +33,7 @@ export function createDeviceServices(): AppServices {
     audioSourceFactory,
     cacheStorage: createExpoFileStorage(getCacheDirectory()),
     database: createExpoDatabase(dataDirectory.uri),
+    deviceLibrary: nativeDeviceLibrary,
     filePicker: expoFilePicker,
     fileStorage: createExpoFileStorage(dataDirectory),
     keyValueStorage: AsyncStorage,
@@ -41,5 +45,6 @@ export function createDeviceServices(): AppServices {
     }),
     networkMonitor: createNetInfoNetworkMonitor(),
     scheduler: createNativeScheduler(audioOutput, consoleLogger),
+    systemPlayer: createNativeSystemPlayer(systemPlayerModule, consoleLogger),
   };
 }

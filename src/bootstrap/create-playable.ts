@@ -5,6 +5,7 @@ import type { Track } from '@/domain/track';
 import type { AudioSource, SourceRequest } from '@/services/audio/audio-source';
 import type { Playable } from '@/services/audio/playable';
 import { openStoredTrack } from '@/services/playback/open-stored-track';
+import { createDevicePlayable } from '@/services/system-player/device-playable';
 import type { StoreContext } from '@/stores/store-context';
 
 /** Returns the function that pairs each kind of media with the source that plays it. */
@@ -30,6 +31,9 @@ export function createPlayableFactory(context: StoreContext): (media: Media) => 
         gain: 1,
         bypassesEqualizer: false,
       };
+    }
+    if (media.track.source === 'deviceLibrary') {
+      return createDevicePlayable(context.systemPlayer, media.track);
     }
     return {
       openSource: (request) => openTrack(media.track, request),

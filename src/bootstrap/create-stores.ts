@@ -1,13 +1,14 @@
 import type { AppStores } from '@/stores/app-stores';
+import { createDeviceLibraryStore } from '@/stores/device-library/device-library-store';
 import { createImportStore } from '@/stores/import/import-store';
 import { createLibraryQueries } from '@/stores/library/library-queries';
 import { createLibraryStore } from '@/stores/library/library-store';
 import { createNetworkStore } from '@/stores/network/network-store';
 import { createPositionStore } from '@/stores/player/player-state';
 import { createPlayerStore } from '@/stores/player/player-store';
-import { createEntitlementStore } from '@/stores/premium/entitlement-store';
 import { createPlaylistQueries } from '@/stores/playlists/playlist-queries';
 import { createPlaylistStore } from '@/stores/playlists/playlist-store';
+import { createEntitlementStore } from '@/stores/premium/entitlement-store';
 import { createStationStore } from '@/stores/radio/station-store';
 import { createSettingsStore } from '@/stores/settings/settings-store';
 import type { StoreContext } from '@/stores/store-context';
@@ -26,6 +27,7 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
   const playlistQueries = createPlaylistQueries(context);
   const stationStore = await createStationStore(context, playerStore);
   return {
+    deviceLibraryStore: createDeviceLibraryStore(context, playerStore),
     entitlementStore,
     importStore: createImportStore(context),
     libraryQueries: createLibraryQueries(context),

@@ -11,10 +11,12 @@ import type { StoreContext } from '@/stores/store-context';
 import { createToastStore } from '@/stores/toast/toast-store';
 
 import { connectAudioOutput } from './connect-audio-output';
+import { connectDeviceLibrary } from './connect-device-library';
 import { connectInterruptions } from './connect-interruptions';
 import { connectMediaSession } from './connect-media-session';
 import { connectPlayCounts } from './connect-play-counts';
 import { connectSharedFiles } from './connect-shared-files';
+import { connectSystemPlayer } from './connect-system-player';
 import { createStores } from './create-stores';
 
 function createStoreContext(services: AppServices): StoreContext {
@@ -46,10 +48,12 @@ async function prefetchFirstScreen(
 /** Subscribes each part of the app that reacts to another. */
 function connectStores(context: StoreContext, stores: AppStores): void {
   connectAudioOutput(context, stores);
+  connectDeviceLibrary(context, stores);
   connectInterruptions(context, stores);
   connectMediaSession(context, stores);
   connectPlayCounts(stores);
   connectSharedFiles(context, stores);
+  connectSystemPlayer(context, stores);
 }
 
 async function finishLaunch(context: StoreContext, stores: AppStores): Promise<void> {

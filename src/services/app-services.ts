@@ -2,6 +2,7 @@ import type { AudioOutput } from './audio/audio-output';
 import type { AudioSourceFactory } from './audio/audio-source';
 import type { BackendServices } from './backend/backend-services';
 import type { Database } from './database/database';
+import type { DeviceLibrary } from './device-library/device-library';
 import type { FilePicker } from './files/file-picker';
 import type { FileStorage } from './files/file-storage';
 import type { KeyValueStorage } from './key-value/key-value-storage';
@@ -10,6 +11,7 @@ import type { Logger } from './logging/logger';
 import type { MediaSession } from './media-session/media-session';
 import type { NetworkMonitor } from './network/network-monitor';
 import type { Scheduler } from './scheduler/scheduler';
+import type { SystemPlayer } from './system-player/system-player';
 
 /** Everything that the app needs from its platform. An entry point passes it to registerApp. */
 export interface AppServices extends BackendServices {
@@ -19,6 +21,7 @@ export interface AppServices extends BackendServices {
   /** Holds only what can be recreated. The system may empty it. */
   cacheStorage: FileStorage;
   database: Database;
+  deviceLibrary: DeviceLibrary;
   filePicker: FilePicker;
   /** Holds imports, downloads and artwork. */
   fileStorage: FileStorage;
@@ -27,4 +30,5 @@ export interface AppServices extends BackendServices {
   mediaSession: MediaSession;
   networkMonitor: NetworkMonitor;
   scheduler: Scheduler;
+  systemPlayer: SystemPlayer;
 }

@@ -1,18 +1,20 @@
+import type { DeviceLibraryStore } from './device-library/device-library-store';
 import type { ImportStore } from './import/import-store';
 import type { LibraryQueries } from './library/library-queries';
 import type { LibraryStore } from './library/library-store';
 import type { NetworkStore } from './network/network-store';
 import type { PositionStore } from './player/player-state';
 import type { PlayerStore } from './player/player-store';
-import type { EntitlementStore } from './premium/entitlement-store';
 import type { PlaylistQueries } from './playlists/playlist-queries';
 import type { PlaylistStore } from './playlists/playlist-store';
+import type { EntitlementStore } from './premium/entitlement-store';
 import type { StationStore } from './radio/station-store';
 import type { SettingsStore } from './settings/settings-store';
 import type { StoreContext } from './store-context';
 import type { ToastStore } from './toast/toast-store';
 
 export interface AppStores {
+  deviceLibraryStore: DeviceLibraryStore;
   entitlementStore: EntitlementStore;
   importStore: ImportStore;
   libraryQueries: LibraryQueries;

@@ -9,11 +9,13 @@ import { createFakeAppLifecycle } from '@test/fakeAppLifecycle';
 import { createFakeAudioDriver } from '@test/fakeAudioDriver';
 import { createFakeAudioSourceFactory } from '@test/fakeAudioSourceFactory';
 import { createFakeBackendClient } from '@test/fakeBackendClient';
+import { createFakeDeviceLibrary } from '@test/fakeDeviceLibrary';
 import { createFakeFilePicker } from '@test/fakeFilePicker';
 import { createFakeKeyValueStorage } from '@test/fakeKeyValueStorage';
 import { createFakeMediaSession } from '@test/fakeMediaSession';
 import { createFakeNetworkMonitor } from '@test/fakeNetworkMonitor';
 import { createFakeScheduler } from '@test/fakeScheduler';
+import { createFakeSystemPlayer } from '@test/fakeSystemPlayer';
 
 function createStorage(directory: string) {
   mkdirSync(directory, { recursive: true });
@@ -26,15 +28,17 @@ export async function createTestServices(rootDirectory: string, startTimeMs?: nu
   const logger = { loggedErrors, logError: (error: unknown) => void loggedErrors.push(error) };
   const scheduler = createFakeScheduler(startTimeMs);
   const audioDriver = createFakeAudioDriver(scheduler);
+  const audioSourceFactory = createFakeAudioSourceFactory(scheduler, audioDriver);
   const cacheStorage = createStorage(join(rootDirectory, 'cache'));
   const fileStorage = createStorage(join(rootDirectory, 'files'));
   const services = {
     appLifecycle: createFakeAppLifecycle(),
     audioOutput: createAudioOutput(audioDriver, logger),
-    audioSourceFactory: createFakeAudioSourceFactory(scheduler, audioDriver),
+    audioSourceFactory,
     backendClient: createFakeBackendClient(),
     cacheStorage,
     database: createSqlJsDatabase(await openSqlJsConnection()),
+    deviceLibrary: createFakeDeviceLibrary(),
     filePicker: createFakeFilePicker(),
     fileStorage,
     keyValueStorage: createFakeKeyValueStorage(),
@@ -42,6 +46,7 @@ export async function createTestServices(rootDirectory: string, startTimeMs?: nu
     mediaSession: createFakeMediaSession(),
     networkMonitor: createFakeNetworkMonitor(),
     scheduler,
+    systemPlayer: createFakeSystemPlayer(audioSourceFactory),
   } satisfies AppServices;
   return { ...services, audioDriver };
 }
