@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Cover } from '@/components/ui/cover';
-import type { IconName } from '@/components/ui/icon';
-import { createTrackInput } from '@/domain/queue/queue';
+import { Icon, type IconName } from '@/components/ui/icon';
+import type { TitledListReference } from '@/domain/library/list-reference';
 import { useStores } from '@/hooks/use-app';
 import { createStylesHook } from '@/hooks/use-theme';
 import { ThemeContext } from '@/providers/theme-context';
@@ -14,36 +14,82 @@ import { ARTWORK_THEME } from '@/styles/colors';
 import { COLLECTION_HEADER_SCRIM, TILE_GRADIENTS } from '@/styles/gradients';
 import { COMPACT_FONT_SCALE, GAPS, INSETS } from '@/styles/metrics';
 
+export const HEADER_SCREEN_FRACTION = 0.475;
+
 const LIST_CORNER_RADIUS = 24;
-const MAX_SCREEN_FRACTION = 0.49;
+const FALLBACK_ICON_FRACTION = 0.27;
 
 interface CollectionHeaderProps {
-  title: string;
-  subtitle: string;
+  list: TitledListReference;
+  subtitle?: string;
   details: string;
   artworkPaths: string[];
+  /** Drawn on `fallbackGradient` if there is no artwork. */
   fallbackIcon: IconName;
-  trackIds: string[];
+  fallbackGradient?: keyof typeof TILE_GRADIENTS;
+  isEmpty?: boolean;
+}
+
+function PlayButtons({
+  list,
+  isEmpty,
+}: Pick<CollectionHeaderProps, 'list' | 'isEmpty'>): ReactElement {
+  const styles = useStyles();
+  const { playList, shufflePlayList } = useStores().libraryStore.getState();
+  return (
+    <View style={styles.buttons}>
+      <Button
+        icon="play"
+        label="Play"
+        aria-label={`Play ${list.title}`}
+        disabled={isEmpty}
+        onPress={() => void playList(list)}
+        style={styles.button}
+      />
+      <Button
+        variant="secondary"
+        icon="shuffle"
+        label="Shuffle"
+        aria-label={`Shuffle ${list.title}`}
+        disabled={isEmpty}
+        onPress={() => void shufflePlayList(list)}
+        style={styles.button}
+      />
+    </View>
+  );
 }
 
 /** The cover, title, Play and Shuffle above a list of tracks. */
 export function CollectionHeader({
-  title,
-  subtitle,
+  list,
+  subtitle = '',
   details,
   artworkPaths,
   fallbackIcon,
-  trackIds,
+  fallbackGradient = 'orange',
+  isEmpty,
 }: CollectionHeaderProps): ReactElement {
   const styles = useStyles();
-  const { playQueue, shufflePlayQueue } = useStores().playerStore.getState();
   const { width, height } = useWindowDimensions();
-  const isEmpty = trackIds.length === 0;
+  const minHeight = height * HEADER_SCREEN_FRACTION;
   return (
-    <View style={[styles.header, { minHeight: height * MAX_SCREEN_FRACTION }]}>
+    <View style={[styles.header, { minHeight }]}>
       <ThemeContext value={ARTWORK_THEME}>
-        <LinearGradient colors={TILE_GRADIENTS.orange} style={styles.cover}>
-          <Cover artworkPaths={artworkPaths} size={width} radius={0} fallbackIcon={fallbackIcon} />
+        <LinearGradient
+          colors={TILE_GRADIENTS[fallbackGradient]}
+          style={[StyleSheet.absoluteFill, styles.cover]}
+        >
+          {artworkPaths.length > 0 ? (
+            <Cover artworkPaths={artworkPaths} size={width} radius={0} />
+          ) : (
+            <View style={styles.fallbackIcon}>
+              <Icon
+                name={fallbackIcon}
+                size={minHeight * FALLBACK_ICON_FRACTION}
+                color="secondaryText"
+              />
+            </View>
+          )}
         </LinearGradient>
         <LinearGradient {...COLLECTION_HEADER_SCRIM} style={StyleSheet.absoluteFill} />
         <View style={styles.content}>
@@ -53,7 +99,7 @@ export function CollectionHeader({
             numberOfLines={2}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
-            {title}
+            {list.title}
           </AppText>
           <View style={styles.details}>
             {subtitle !== '' && (
@@ -65,25 +111,7 @@ export function CollectionHeader({
               {details}
             </AppText>
           </View>
-          <View style={styles.buttons}>
-            <Button
-              icon="play"
-              label="Play"
-              aria-label={`Play ${title}`}
-              disabled={isEmpty}
-              onPress={() => void playQueue(createTrackInput(trackIds, title))}
-              style={styles.button}
-            />
-            <Button
-              variant="secondary"
-              icon="shuffle"
-              label="Shuffle"
-              aria-label={`Shuffle ${title}`}
-              disabled={isEmpty}
-              onPress={() => void shufflePlayQueue(createTrackInput(trackIds, title))}
-              style={styles.button}
-            />
-          </View>
+          <PlayButtons list={list} isEmpty={isEmpty} />
         </View>
       </ThemeContext>
       <View style={styles.listEdge} />
@@ -93,7 +121,8 @@ export function CollectionHeader({
 
 const useStyles = createStylesHook((colors) => ({
   header: { justifyContent: 'flex-end', overflow: 'hidden', paddingTop: 120 },
-  cover: { position: 'absolute', top: 0 },
+  cover: { alignItems: 'center' },
+  fallbackIcon: { flex: 1, justifyContent: 'center', paddingBottom: 110 },
   content: { paddingHorizontal: INSETS.screen, paddingBottom: 14 },
   details: {
     flexDirection: 'row',

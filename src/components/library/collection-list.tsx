@@ -1,19 +1,29 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import type { Collection } from '@/domain/library/collection';
-import { useBarLayout } from '@/hooks/use-bar-layout';
+import { type Collection, getInitials } from '@/domain/library/collection';
 
 import { CollectionRow } from './collection-row';
+import { getIndexInset, IndexedList } from './indexed-list';
 
-export function CollectionList({ collections }: { collections: Collection[] }): ReactElement {
-  const { contentPadding } = useBarLayout();
+interface CollectionListProps {
+  /** Rows that stay first, whatever the order of `collections`. */
+  pinnedCollections: Collection[];
+  collections: Collection[];
+}
+
+export function CollectionList({
+  pinnedCollections,
+  collections,
+}: CollectionListProps): ReactElement {
+  const initials = getInitials(collections);
   return (
-    <FlashList
-      data={collections}
+    <IndexedList
+      data={[...pinnedCollections, ...collections]}
+      initials={initials}
+      leadingRowCount={pinnedCollections.length}
       keyExtractor={({ kind, id }) => `${kind}/${id}`}
       renderItem={({ item }) => <CollectionRow collection={item} />}
-      contentContainerStyle={{ paddingTop: 4, paddingBottom: contentPadding }}
+      contentContainerStyle={{ paddingTop: 4, paddingRight: getIndexInset(initials) }}
     />
   );
 }

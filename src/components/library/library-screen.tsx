@@ -1,13 +1,21 @@
-import { type ReactElement, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 
 import { CloudSegment } from '@/components/cloud/cloud-segment';
 import { ImportButton } from '@/components/import/import-button';
 import { ChipGroup, type ChoiceOption } from '@/components/ui/chip-group';
+import { IconButton } from '@/components/ui/icon-button';
+import { SearchField } from '@/components/ui/search-field';
 import { TabScreen } from '@/components/ui/tab-screen';
+import { ALL_SONGS, type SegmentKind } from '@/domain/library/collection';
+import { useStores } from '@/hooks/use-app';
 
-import { LocalSegment, type LocalSegmentKind } from './local-segment';
+import { LocalSegment } from './local-segment';
+import { SearchResults } from './search-results';
+import { VideoSegment } from './video-segment';
 
-type Segment = LocalSegmentKind | 'cloud';
+type Segment = SegmentKind | 'cloud' | 'video';
 
 const SEGMENTS: ChoiceOption<Segment>[] = [
   { value: 'folder', label: 'Folders' },
@@ -15,18 +23,73 @@ const SEGMENTS: ChoiceOption<Segment>[] = [
   { value: 'album', label: 'Albums' },
   { value: 'genre', label: 'Genres' },
   { value: 'cloud', label: 'Cloud' },
+  { value: 'video', label: 'Video' },
 ];
+
+const MAX_SEARCH_LENGTH = 200;
+
+interface SegmentContentProps {
+  segment: Segment;
+  searchText: string;
+  onSelectSegment(segment: Segment): void;
+}
+
+// Memoized, so that a keystroke renders the field first and the results after it.
+const SegmentContent = memo(function SegmentContent({
+  segment,
+  searchText,
+  onSelectSegment,
+}: SegmentContentProps): ReactElement {
+  if (segment === 'cloud') return <CloudSegment />;
+  if (searchText !== '') return <SearchResults searchText={searchText} />;
+  if (segment === 'video') return <VideoSegment onBrowse={() => onSelectSegment('folder')} />;
+  return <LocalSegment kind={segment} onConnectCloud={() => onSelectSegment('cloud')} />;
+});
 
 export function LibraryScreen(): ReactElement {
   const [segment, setSegment] = useState<Segment>('folder');
+  const [typedText, setTypedText] = useState('');
+  const hasMusic = Boolean(useQuery(useStores().libraryQueries.getCollection(ALL_SONGS)).data);
+  const hasOwnTracks = segment === 'cloud';
+  const isSearchable = hasMusic || hasOwnTracks || typedText !== '';
+  const searchText = useDeferredValue(typedText.trim());
+  const isSortable = hasMusic && !hasOwnTracks && segment !== 'video' && searchText === '';
+
+  function selectSegment(value: Segment): void {
+    setSegment(value);
+    setTypedText('');
+  }
+
   return (
-    <TabScreen title="Library" actions={<ImportButton />}>
-      <ChipGroup options={SEGMENTS} selectedValue={segment} onSelect={setSegment} />
-      {segment === 'cloud' ? (
-        <CloudSegment />
-      ) : (
-        <LocalSegment kind={segment} onConnectCloud={() => setSegment('cloud')} />
+    <TabScreen
+      title="Library"
+      actions={
+        <>
+          {isSortable && (
+            <IconButton
+              variant="header"
+              icon="swap-vertical"
+              label="Sort"
+              onPress={() =>
+                router.push({ pathname: '/sort-collections', params: { kind: segment } })
+              }
+            />
+          )}
+          <ImportButton />
+        </>
+      }
+    >
+      {isSearchable && (
+        <SearchField
+          label="Search library"
+          placeholder="Songs, artists, albums"
+          maxLength={MAX_SEARCH_LENGTH}
+          value={typedText}
+          onChangeText={setTypedText}
+        />
       )}
+      <ChipGroup options={SEGMENTS} selectedValue={segment} onSelect={selectSegment} />
+      <SegmentContent segment={segment} searchText={searchText} onSelectSegment={setSegment} />
     </TabScreen>
   );
 }

@@ -1,45 +1,65 @@
 import type { ReactElement } from 'react';
 
-import { ALL_SONGS, type Collection } from '@/domain/library/collection';
-import { useStores } from '@/hooks/use-app';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { TabScrollView } from '@/components/ui/tab-screen';
+import { ALL_SONGS, type Collection, type SegmentKind } from '@/domain/library/collection';
+import { useStores, useStoreState } from '@/hooks/use-app';
 
 import { AlbumGrid } from './album-grid';
 import { CollectionList } from './collection-list';
+import { COLLECTION_ICONS } from './collection-row';
 import { EmptyLibrary } from './empty-library';
 import { LibraryQueryView } from './library-query-view';
+import { openCollection } from './library-routes';
 
-export type LocalSegmentKind = 'folder' | 'artist' | 'album' | 'genre';
+/** The library has songs, but none with the tag that this segment groups by. */
+function UntaggedSegment({ kind }: { kind: SegmentKind }): ReactElement {
+  return (
+    <TabScrollView>
+      <EmptyState
+        graphic={COLLECTION_ICONS[kind]}
+        title={`No ${kind}s yet`}
+        message={`Songs appear here when their tags name the ${kind}.`}
+      >
+        <Button
+          variant="secondary"
+          label="Show all songs"
+          onPress={() => openCollection(ALL_SONGS)}
+        />
+      </EmptyState>
+    </TabScrollView>
+  );
+}
 
 function Collections({
   kind,
   allSongs,
 }: {
-  kind: LocalSegmentKind;
+  kind: SegmentKind;
   allSongs: Collection;
 }): ReactElement {
   const { libraryQueries } = useStores();
-  if (kind === 'folder') {
-    return (
-      <LibraryQueryView query={libraryQueries.getCollections('folder', 'name')}>
-        {(folders) => <CollectionList collections={[allSongs, ...folders]} />}
-      </LibraryQueryView>
-    );
+  const order = useStoreState('libraryStore', (state) => state.collectionOrders[kind]);
+
+  function renderCollections(collections: Collection[]): ReactElement {
+    if (kind === 'folder') {
+      return <CollectionList pinnedCollections={[allSongs]} collections={collections} />;
+    }
+    if (collections.length === 0) return <UntaggedSegment kind={kind} />;
+    if (kind === 'album') return <AlbumGrid albums={collections} showsYear={order === 'year'} />;
+    return <CollectionList pinnedCollections={[]} collections={collections} />;
   }
+
   return (
-    <LibraryQueryView query={libraryQueries.getCollections(kind, 'name')}>
-      {(collections) =>
-        kind === 'album' ? (
-          <AlbumGrid albums={collections} />
-        ) : (
-          <CollectionList collections={collections} />
-        )
-      }
+    <LibraryQueryView key={`${kind}/${order}`} query={libraryQueries.getCollections(kind, order)}>
+      {renderCollections}
     </LibraryQueryView>
   );
 }
 
 interface LocalSegmentProps {
-  kind: LocalSegmentKind;
+  kind: SegmentKind;
   onConnectCloud(): void;
 }
 
@@ -50,7 +70,7 @@ export function LocalSegment({ kind, onConnectCloud }: LocalSegmentProps): React
     <LibraryQueryView query={libraryQueries.getCollection(ALL_SONGS)}>
       {(allSongs) =>
         allSongs ? (
-          <Collections key={kind} kind={kind} allSongs={allSongs} />
+          <Collections kind={kind} allSongs={allSongs} />
         ) : (
           <EmptyLibrary onConnectCloud={onConnectCloud} />
         )

@@ -1,45 +1,80 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useCallback } from 'react';
+import type { FlashListProps, ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { View } from 'react-native';
 
-import { createTrackInput } from '@/domain/queue/queue';
+import { SectionHeader } from '@/components/ui/section-header';
+import type { DiscStart } from '@/domain/library/collection';
 import { useStores } from '@/hooks/use-app';
-import { useBarLayout } from '@/hooks/use-bar-layout';
 
+import { getIndexInset, IndexedList, type IndexProps } from './indexed-list';
 import { TrackRow } from './track-row';
 
-interface TrackListProps extends Pick<
-  FlashListProps<string>,
-  'ListHeaderComponent' | 'ListEmptyComponent' | 'onScroll'
-> {
+/** A track id, or one of `leadingRows`. */
+type Row = string | ReactElement;
+
+type ForwardedProps = 'ListHeaderComponent' | 'ListEmptyComponent' | 'onScroll';
+
+interface TrackListProps extends IndexProps, Pick<FlashListProps<Row>, ForwardedProps> {
   trackIds: string[];
   /** The list's title, which Now Playing shows. */
   origin: string;
+  /** Keyed rows before the tracks. Unlike a header, they are virtualized. */
+  leadingRows?: ReactElement[];
   albumArtist?: string;
+  /** Each disc gets a heading, if there are several. */
+  discStarts?: DiscStart[];
+}
+
+const NO_ROWS: ReactElement[] = [];
+
+function getRowKey(row: Row): string {
+  return typeof row === 'string' ? row : `leading/${row.key}`;
 }
 
 /** Tapping a track replaces the queue with the list and starts there. */
 export function TrackList({
   trackIds,
   origin,
+  leadingRows = NO_ROWS,
   albumArtist,
+  discStarts = [],
   ...listProps
 }: TrackListProps): ReactElement {
-  const { playQueue } = useStores().playerStore.getState();
-  const { contentPadding } = useBarLayout();
-  const playFromIndex = useCallback(
-    (index: number) => void playQueue(createTrackInput(trackIds, origin), index),
-    [playQueue, trackIds, origin],
+  const { playTracks } = useStores().libraryStore.getState();
+  const rows = useMemo(() => [...leadingRows, ...trackIds], [leadingRows, trackIds]);
+  const playFromTrack = useCallback(
+    (trackId: string) => void playTracks(trackIds, origin, trackId),
+    [playTracks, trackIds, origin],
   );
+  const rowStyle = { paddingRight: getIndexInset(listProps.initials) };
+
+  function renderRow({ item, index }: ListRenderItemInfo<Row>): ReactElement {
+    if (typeof item !== 'string') return <View style={rowStyle}>{item}</View>;
+    const trackIndex = index - leadingRows.length;
+    const discStart = discStarts.find((start) => start.trackIndex === trackIndex);
+    return (
+      <View style={rowStyle}>
+        {discStart && discStarts.length > 1 && (
+          <SectionHeader title={`Disc ${discStart.discNumber}`} />
+        )}
+        <TrackRow
+          trackId={item}
+          index={trackIndex}
+          albumArtist={albumArtist}
+          onPress={playFromTrack}
+        />
+      </View>
+    );
+  }
+
   return (
-    <FlashList
+    <IndexedList
       {...listProps}
-      data={trackIds}
-      keyExtractor={(trackId) => trackId}
-      renderItem={({ item, index }) => (
-        <TrackRow trackId={item} index={index} albumArtist={albumArtist} onPress={playFromIndex} />
-      )}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom: contentPadding }}
+      data={rows}
+      leadingRowCount={leadingRows.length}
+      keyExtractor={getRowKey}
+      getItemType={(row) => typeof row}
+      renderItem={renderRow}
     />
   );
 }

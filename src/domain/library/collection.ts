@@ -59,3 +59,11 @@ export const ALL_SONGS: CollectionIdentity = {
 
 /** The folder of files that were picked one by one, and so have no directory in common. */
 export const IMPORTED_FOLDER = 'Imported';
+
+export function getInitials(collections: Collection[]): string {
+  return collections.map(({ initial }) => initial).join('');
+}
+
+export function isCollectionKind(kind: string): kind is CollectionKind {
+  return COLLECTION_KINDS.some((collectionKind) => collectionKind === kind);
+}

@@ -47,3 +47,9 @@ export function findMatchingIds(index: SearchIndex, searchText: string): string[
   }
   return matchingIds;
 }
+
+/** Applies the rule of findMatchingIds to one name, for a list that is too short to index. */
+export function matchesSearch(name: string, searchText: string): boolean {
+  const foldedName = foldText(name);
+  return getSearchWords(searchText).every((word) => foldedName.includes(word));
+}

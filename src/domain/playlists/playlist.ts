@@ -1,3 +1,4 @@
+import type { TitledListReference } from '@/domain/library/list-reference';
 import type { PositionedItem } from '@/domain/ordered-list';
 
 export interface PlaylistIdentity {
@@ -35,4 +36,8 @@ export const BUILT_IN_PLAYLIST_NAMES: Record<BuiltInPlaylistId, string> = {
 
 export function isBuiltInPlaylistId(playlistId: string): playlistId is BuiltInPlaylistId {
   return BUILT_IN_PLAYLIST_IDS.some((id) => id === playlistId);
+}
+
+export function createPlaylistReference({ id, name }: PlaylistIdentity): TitledListReference {
+  return { kind: 'playlist', id, title: name };
 }

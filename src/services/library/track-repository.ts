@@ -94,14 +94,12 @@ export function selectVideoTrackIds(executor: SqlExecutor): Promise<string[]> {
   return selectIds(executor, `SELECT id FROM tracks WHERE source = 'video'`);
 }
 
-/** Returns those of `trackIds` that exist and do not belong to the device's own library. */
+/** Returns those of `trackIds` that exist and are neither device tracks nor cloud-only tracks. */
 export function selectDeletableTrackIds(
   executor: SqlExecutor,
   trackIds: readonly string[],
 ): Promise<string[]> {
-  return selectIds(
-    executor,
-    `SELECT id FROM tracks WHERE id IN ${JSON_VALUES} AND source <> 'deviceLibrary'`,
-    [JSON.stringify(trackIds)],
-  );
+  return selectIds(executor, `SELECT id FROM libraryTracks WHERE id IN ${JSON_VALUES}`, [
+    JSON.stringify(trackIds),
+  ]);
 }

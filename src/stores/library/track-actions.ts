@@ -1,3 +1,4 @@
+import { createEmitter, type Unsubscribe } from '@/services/async/emitter';
 import { deleteTracks } from '@/services/library/library-writer';
 import {
   incrementPlayCount,
@@ -14,21 +15,27 @@ export interface TrackActions {
   setFavourite(trackId: string, isFavourite: boolean): Promise<void>;
   recordPlay(trackId: string): Promise<void>;
   /**
-   * Deletes the tracks with their files, playlist items and queue items, except tracks of the
-   * device's own library. Resolves to false after it has reported a failure.
+   * Deletes the tracks with their files, playlist items and queue items. Ignores device tracks and
+   * cloud-only tracks. Resolves to false after it has reported a failure.
    */
   deleteTracks(trackIds: readonly string[]): Promise<boolean>;
+  /** `listener` runs after each deletion has been committed. */
+  subscribeToDeletions(listener: (trackIds: string[]) => void): Unsubscribe;
 }
 
 export function createTrackActions(context: StoreContext, playerStore: PlayerStore): TrackActions {
   const { database, libraryStorage, logger, queryClient, scheduler, toastStore } = context;
-  const { showError } = toastStore.getState();
+  const { showToast, showError } = toastStore.getState();
+  const deletions = createEmitter<string[]>();
   return {
+    subscribeToDeletions: deletions.subscribe,
+
     async setFavourite(trackId, isFavourite) {
       try {
         await updateTrack(database, trackId, { favourite: isFavourite });
         invalidateTrackQuery(queryClient, trackId);
         invalidatePlaylistQueries(queryClient, 'favourites');
+        showToast(isFavourite ? 'Added to Favourites' : 'Removed from Favourites');
       } catch (error) {
         showError('Your favourites couldn’t be saved. Try again.', error);
       }
@@ -53,6 +60,7 @@ export function createTrackActions(context: StoreContext, playerStore: PlayerSto
           // These reads wait for the commit, but not for the deletion of thousands of files.
           invalidateLibraryQueries(queryClient);
         });
+        deletions.emit(trackIds);
         return true;
       } catch (error) {
         showError('Those songs couldn’t be deleted. Try again.', error);

@@ -1,0 +1,1 @@
+export { PlaylistChooserSheet as default } from '@/components/playlists/playlist-chooser-sheet';

@@ -1,0 +1,1 @@
+export { DeleteCollectionSheet as default } from '@/components/library/delete-sheets';

@@ -1,0 +1,1 @@
+export { DeletePlaylistSheet as default } from '@/components/playlists/playlist-sheets';

@@ -1,0 +1,1 @@
+export { DeleteTrackSheet as default } from '@/components/library/delete-sheets';

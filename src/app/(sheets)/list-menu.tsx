@@ -1,0 +1,1 @@
+export { ListMenuSheet as default } from '@/components/library/list-menu-sheet';

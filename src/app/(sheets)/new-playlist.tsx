@@ -1,0 +1,1 @@
+export { NewPlaylistSheet as default } from '@/components/playlists/playlist-sheets';

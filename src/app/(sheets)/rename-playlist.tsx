@@ -1,0 +1,1 @@
+export { RenamePlaylistSheet as default } from '@/components/playlists/playlist-sheets';

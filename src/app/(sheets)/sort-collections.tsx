@@ -1,0 +1,1 @@
+export { CollectionSortSheet as default } from '@/components/library/sort-sheets';

@@ -1,0 +1,1 @@
+export { TrackSortSheet as default } from '@/components/library/sort-sheets';

@@ -1,0 +1,1 @@
+export { TrackDetailsSheet as default } from '@/components/library/track-details-sheet';

@@ -1,0 +1,1 @@
+export { TrackMenuSheet as default } from '@/components/library/track-menu-sheet';
