@@ -2,6 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 import minBy from 'lodash/minBy';
 
+import { KEEP_ALIVE_WINDOW_MS } from '@/services/scheduler/scheduler';
+
 /** Lets pending promises settle. The fake services do all their work in microtasks. */
 export async function flushPromises() {
   await setImmediate();
@@ -24,6 +26,8 @@ export function createFakeScheduler(startTimeMs = new Date(2027, 0, 11, 22, 0).g
       deadlines.add(deadline);
       return () => void deadlines.delete(deadline);
     },
+    /** Whether the phone's scheduler would hold the audio output for the pending deadlines. */
+    isHoldingOutput: () => findDueDeadline(currentTimeMs + KEEP_ALIVE_WINDOW_MS) !== undefined,
     /** Moves the clock without firing deadlines, as when the phone has suspended the app. */
     setCurrentTime(timeMs: number) {
       currentTimeMs = timeMs;

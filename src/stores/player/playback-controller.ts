@@ -148,11 +148,12 @@ export function createPlaybackController(
     },
 
     pause() {
-      if (!isPlaybackActive(getState())) return;
+      // A station in the error state would reconnect by itself when the network returns.
+      if (!isPlaybackActive(getState()) && getState().status !== 'error') return;
       // A station disconnects, so that it resumes at the live position.
       if (isStationCurrent()) engine.stop();
       else engine.pause();
-      setState({ status: 'paused' });
+      setState({ status: 'paused', failure: null });
     },
 
     seekTo(targetMs) {

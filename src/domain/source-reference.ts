@@ -1,0 +1,20 @@
+import * as z from 'zod';
+
+import { stationSchema } from './station';
+
+/** A station is a copy, so that it plays without the catalogue and after it leaves Favourites. */
+export const sourceReferenceSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('playlist'), playlistId: z.string() }),
+  z.object({ kind: z.literal('station'), station: stationSchema }),
+]);
+
+/** What the sleep timer or the alarm plays. */
+export type SourceReference = z.infer<typeof sourceReferenceSchema>;
+
+/** Two references with the same key play the same source. */
+export function getSourceKey(sourceRef: SourceReference | null): string {
+  if (!sourceRef) return 'none';
+  return sourceRef.kind === 'playlist'
+    ? `playlist:${sourceRef.playlistId}`
+    : `station:${sourceRef.station.stationId}`;
+}
