@@ -20,6 +20,7 @@ module.exports = {
   icon: getAssetPath('images/icon.png'),
   ios: {
     bundleIdentifier: BUNDLE_IDENTIFIER,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       NSAppleMusicUsageDescription: 'Duskdial lists and plays the songs in your music library.',
       UIFileSharingEnabled: true,
@@ -33,6 +34,8 @@ module.exports = {
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
+    // Exact alarms need the first on Android 12 and the second from Android 13.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: getAssetPath('images/adaptive-icon.png'),
       backgroundColor: '#2A1D48',
@@ -42,6 +45,13 @@ module.exports = {
     [
       'expo-media-library',
       { granularPermissions: ['audio'], photosPermission: false, savePhotosPermission: false },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: getAssetPath('images/notification-icon.png'),
+        sounds: [getAssetPath('sounds/alarm_tone.wav')],
+      },
     ],
     'expo-router',
     [

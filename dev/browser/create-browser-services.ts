@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppServices } from '@/services/app-services';
+import { expoLocalization } from '@/services/clock/expo-localization';
 import { createExpoDatabase } from '@/services/database/expo-database';
 import { nativeAppLifecycle } from '@/services/lifecycle/native-app-lifecycle';
 import { consoleLogger } from '@/services/logging/logger';
 import { timerScheduler } from '@/services/scheduler/timer-scheduler';
+import { createFakeAlarmNotifier } from '@test/fakeAlarmNotifier';
 import { createEmulatorServices } from '@dev/create-emulator-services';
 
 import { createBrowserAudio } from './browser-audio';
@@ -20,6 +22,7 @@ export async function createBrowserServices(): Promise<AppServices> {
   const fileStorage = await createBrowserFileStorage('duskdial-files');
   return {
     ...createEmulatorServices(),
+    alarmNotifier: createFakeAlarmNotifier(),
     appLifecycle: nativeAppLifecycle,
     audioOutput,
     audioSourceFactory,
@@ -29,6 +32,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     filePicker: browserFilePicker,
     fileStorage,
     keyValueStorage: AsyncStorage,
+    localization: expoLocalization,
     logger: consoleLogger,
     mediaSession: browserMediaSession,
     networkMonitor: browserNetworkMonitor,

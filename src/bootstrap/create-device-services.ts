@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'react-native';
 
+import { expoAlarmNotifier } from '@/services/alarm/expo-alarm-notifier';
 import type { AppServices } from '@/services/app-services';
 import { createNativeAudio } from '@/services/audio/native-audio';
 import { readBackendConfig } from '@/services/backend/backend-config';
 import { createBackendServices } from '@/services/backend/create-backend-services';
+import { expoLocalization } from '@/services/clock/expo-localization';
 import { createExpoDatabase } from '@/services/database/expo-database';
 import { nativeDeviceLibrary } from '@/services/device-library/native-device-library';
 import { expoFilePicker } from '@/services/files/expo-file-picker';
@@ -28,6 +30,7 @@ export function createDeviceServices(): AppServices {
   const { audioOutput, audioSourceFactory } = createNativeAudio(consoleLogger);
   return {
     ...createBackendServices(readBackendConfig(consoleLogger)),
+    alarmNotifier: expoAlarmNotifier,
     appLifecycle: nativeAppLifecycle,
     audioOutput,
     audioSourceFactory,
@@ -37,6 +40,7 @@ export function createDeviceServices(): AppServices {
     filePicker: expoFilePicker,
     fileStorage: createExpoFileStorage(dataDirectory),
     keyValueStorage: AsyncStorage,
+    localization: expoLocalization,
     logger: consoleLogger,
     mediaSession: createNativeMediaSession({
       defaultArtworkUri: Image.resolveAssetSource(require('@assets/images/icon.png')).uri,

@@ -1,3 +1,4 @@
+import { createAlarmStore } from '@/stores/alarm/alarm-store';
 import type { AppStores } from '@/stores/app-stores';
 import { createDeviceLibraryStore } from '@/stores/device-library/device-library-store';
 import { createImportStore } from '@/stores/import/import-store';
@@ -11,6 +12,7 @@ import { createPlaylistStore } from '@/stores/playlists/playlist-store';
 import { createEntitlementStore } from '@/stores/premium/entitlement-store';
 import { createStationStore } from '@/stores/radio/station-store';
 import { createSettingsStore } from '@/stores/settings/settings-store';
+import { createSleepStore } from '@/stores/sleep/sleep-store';
 import type { StoreContext } from '@/stores/store-context';
 
 import { createPlayableFactory } from './create-playable';
@@ -26,7 +28,9 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
   const libraryStore = await createLibraryStore(context, playerStore);
   const playlistQueries = createPlaylistQueries(context);
   const stationStore = await createStationStore(context, playerStore);
+  const sleepStore = await createSleepStore(context, { playerStore, stationStore });
   return {
+    alarmStore: await createAlarmStore(context, { networkStore, playerStore, sleepStore }),
     deviceLibraryStore: createDeviceLibraryStore(context, playerStore),
     entitlementStore,
     importStore: createImportStore(context),
@@ -38,6 +42,7 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
     playlistStore: createPlaylistStore(context, libraryStore, playlistQueries),
     positionStore,
     settingsStore,
+    sleepStore,
     stationStore,
     toastStore: context.toastStore,
   };

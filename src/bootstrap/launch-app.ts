@@ -10,6 +10,7 @@ import type { App, AppStores } from '@/stores/app-stores';
 import type { StoreContext } from '@/stores/store-context';
 import { createToastStore } from '@/stores/toast/toast-store';
 
+import { connectAlarm } from './connect-alarm';
 import { connectAudioOutput } from './connect-audio-output';
 import { connectDeviceLibrary } from './connect-device-library';
 import { connectInterruptions } from './connect-interruptions';
@@ -58,6 +59,7 @@ function connectStores(context: StoreContext, stores: AppStores): void {
 
 async function finishLaunch(context: StoreContext, stores: AppStores): Promise<void> {
   await stores.playerStore.getState().restoreSavedQueue().catch(context.logger.logError);
+  connectAlarm(context, stores);
   await context.playbackCache.trimFiles().catch(context.logger.logError);
 }
 

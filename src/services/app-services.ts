@@ -1,6 +1,8 @@
+import type { AlarmNotifier } from './alarm/alarm-notifier';
 import type { AudioOutput } from './audio/audio-output';
 import type { AudioSourceFactory } from './audio/audio-source';
 import type { BackendServices } from './backend/backend-services';
+import type { Localization } from './clock/localization';
 import type { Database } from './database/database';
 import type { DeviceLibrary } from './device-library/device-library';
 import type { FilePicker } from './files/file-picker';
@@ -15,6 +17,7 @@ import type { SystemPlayer } from './system-player/system-player';
 
 /** Everything that the app needs from its platform. An entry point passes it to registerApp. */
 export interface AppServices extends BackendServices {
+  alarmNotifier: AlarmNotifier;
   appLifecycle: AppLifecycle;
   audioOutput: AudioOutput;
   audioSourceFactory: AudioSourceFactory;
@@ -26,6 +29,7 @@ export interface AppServices extends BackendServices {
   /** Holds imports, downloads and artwork. */
   fileStorage: FileStorage;
   keyValueStorage: KeyValueStorage;
+  localization: Localization;
   logger: Logger;
   mediaSession: MediaSession;
   networkMonitor: NetworkMonitor;

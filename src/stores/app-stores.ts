@@ -1,3 +1,4 @@
+import type { AlarmStore } from './alarm/alarm-store';
 import type { DeviceLibraryStore } from './device-library/device-library-store';
 import type { ImportStore } from './import/import-store';
 import type { LibraryQueries } from './library/library-queries';
@@ -10,10 +11,12 @@ import type { PlaylistStore } from './playlists/playlist-store';
 import type { EntitlementStore } from './premium/entitlement-store';
 import type { StationStore } from './radio/station-store';
 import type { SettingsStore } from './settings/settings-store';
+import type { SleepStore } from './sleep/sleep-store';
 import type { StoreContext } from './store-context';
 import type { ToastStore } from './toast/toast-store';
 
 export interface AppStores {
+  alarmStore: AlarmStore;
   deviceLibraryStore: DeviceLibraryStore;
   entitlementStore: EntitlementStore;
   importStore: ImportStore;
@@ -25,6 +28,7 @@ export interface AppStores {
   playlistStore: PlaylistStore;
   positionStore: PositionStore;
   settingsStore: SettingsStore;
+  sleepStore: SleepStore;
   stationStore: StationStore;
   toastStore: ToastStore;
 }

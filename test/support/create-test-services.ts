@@ -5,6 +5,7 @@ import type { AppServices } from '@/services/app-services';
 import { createAudioOutput } from '@/services/audio/audio-output';
 import { createNodeFileStorage } from '@dev/node/node-file-storage';
 import { createSqlJsDatabase, openSqlJsConnection } from '@dev/node/sql-js-database';
+import { createFakeAlarmNotifier } from '@test/fakeAlarmNotifier';
 import { createFakeAppLifecycle } from '@test/fakeAppLifecycle';
 import { createFakeAudioDriver } from '@test/fakeAudioDriver';
 import { createFakeAudioSourceFactory } from '@test/fakeAudioSourceFactory';
@@ -12,6 +13,7 @@ import { createFakeBackendClient } from '@test/fakeBackendClient';
 import { createFakeDeviceLibrary } from '@test/fakeDeviceLibrary';
 import { createFakeFilePicker } from '@test/fakeFilePicker';
 import { createFakeKeyValueStorage } from '@test/fakeKeyValueStorage';
+import { createFakeLocalization } from '@test/fakeLocalization';
 import { createFakeMediaSession } from '@test/fakeMediaSession';
 import { createFakeNetworkMonitor } from '@test/fakeNetworkMonitor';
 import { createFakeScheduler } from '@test/fakeScheduler';
@@ -32,6 +34,7 @@ export async function createTestServices(rootDirectory: string, startTimeMs?: nu
   const cacheStorage = createStorage(join(rootDirectory, 'cache'));
   const fileStorage = createStorage(join(rootDirectory, 'files'));
   const services = {
+    alarmNotifier: createFakeAlarmNotifier(),
     appLifecycle: createFakeAppLifecycle(),
     audioOutput: createAudioOutput(audioDriver, logger),
     audioSourceFactory,
@@ -42,6 +45,7 @@ export async function createTestServices(rootDirectory: string, startTimeMs?: nu
     filePicker: createFakeFilePicker(),
     fileStorage,
     keyValueStorage: createFakeKeyValueStorage(),
+    localization: createFakeLocalization(),
     logger,
     mediaSession: createFakeMediaSession(),
     networkMonitor: createFakeNetworkMonitor(),
