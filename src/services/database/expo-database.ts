@@ -5,7 +5,10 @@ import { createDatabase, type Database } from './database';
 
 const DATABASE_NAME = 'duskdial.db';
 
-/** Opens the database on first use. `directoryUri` defaults to expo-sqlite's own directory. */
+/**
+ * Opens the database on first use. `directoryUri` defaults to expo-sqlite's own directory. It must be
+ * a file URI: iOS would percent-encode the space in a plain path to "Application Support".
+ */
 export function createExpoDatabase(directoryUri?: string): Database {
   const getConnection = once(() => openDatabaseAsync(DATABASE_NAME, {}, directoryUri));
   return createDatabase({

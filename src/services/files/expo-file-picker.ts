@@ -2,33 +2,17 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { isHiddenName, type PickedFile } from '@/domain/import/import-plan';
+import type { PickedFile } from '@/domain/import/import-plan';
 import { IMPORTED_FOLDER } from '@/domain/library/collection';
+import type { Logger } from '@/services/logging/logger';
+import { asyncFilesModule } from '@modules/device-audio/async-files';
 
+import { listFilesRecursively } from './directory-listing';
 import type { FilePicker, FileSelection } from './file-picker';
+import { selectSharedFiles } from './shared-directory';
 
-function listFilesRecursively(directory: Directory, folder: string): PickedFile[] {
-  return directory
-    .list()
-    .filter((entry) => !isHiddenName(entry.name))
-    .flatMap((entry) =>
-      entry instanceof Directory
-        ? listFilesRecursively(entry, folder ? `${folder}/${entry.name}` : entry.name)
-        : {
-            uri: entry.uri,
-            name: entry.name,
-            folder: folder || IMPORTED_FOLDER,
-            byteCount: entry.size,
-          },
-    );
-}
-
-/** A file whose size has changed was still being copied when it was listed, and is kept. */
-async function deleteUnchangedFiles(pickedFiles: PickedFile[]): Promise<void> {
-  for (const { uri, byteCount } of pickedFiles) {
-    const file = new File(uri);
-    if (file.exists && file.size === byteCount) file.delete();
-  }
+async function deleteFiles(files: PickedFile[]): Promise<void> {
+  for (const { uri } of files) await asyncFilesModule.deleteFile(uri);
 }
 
 function isCancellation(error: unknown): boolean {
@@ -51,26 +35,28 @@ async function pickFiles(): Promise<FileSelection | null> {
   return {
     kind: 'files',
     files,
-    release: usesCopies ? () => deleteUnchangedFiles(files) : undefined,
+    release: usesCopies ? () => deleteFiles(files) : undefined,
   };
 }
 
 async function pickDirectory(): Promise<FileSelection | null> {
   try {
+    // On iOS the directory's security scope stays open for the life of the process.
     const directory = await Directory.pickDirectoryAsync();
-    // The name of an Android document tree starts with its volume, as in "primary:Music".
-    const name = Platform.OS === 'android' ? directory.name.replace(/^[^:]*:/, '') : directory.name;
-    return { kind: 'directory', files: listFilesRecursively(directory, name) };
+    const { uri, name } =
+      Platform.OS === 'android' ? await asyncFilesModule.getTreeRoot(directory.uri) : directory;
+    return { kind: 'directory', files: await listFilesRecursively(uri, name) };
   } catch (error) {
     if (isCancellation(error)) return null;
     throw error;
   }
 }
 
-async function listSharedFiles(): Promise<FileSelection | null> {
-  if (Platform.OS !== 'ios') return null;
-  const files = listFilesRecursively(Paths.document, '');
-  return { kind: 'directory', files, release: deleteUnchangedFiles };
+export function createExpoFilePicker(logger: Logger): FilePicker {
+  return {
+    pickFiles,
+    pickDirectory,
+    listSharedFiles: async () =>
+      Platform.OS === 'ios' ? selectSharedFiles(Paths.document.uri, logger) : null,
+  };
 }
-
-export const expoFilePicker: FilePicker = { pickFiles, pickDirectory, listSharedFiles };

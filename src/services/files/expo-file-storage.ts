@@ -2,6 +2,8 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { asyncFilesModule } from '@modules/device-audio/async-files';
+
 import type { FileStorage, RandomAccessFile } from './file-storage';
 
 /** Returns the persistent directory. On iOS it is not Documents, which file sharing exposes. */
@@ -35,6 +37,10 @@ async function hashBytes(bytes: Uint8Array): Promise<string> {
 }
 
 export function createExpoFileStorage(rootDirectory: Directory): FileStorage {
+  function getUri(path: string): string {
+    return Paths.join(rootDirectory, path);
+  }
+
   function getFile(path: string): File {
     return new File(rootDirectory, path);
   }
@@ -46,17 +52,17 @@ export function createExpoFileStorage(rootDirectory: Directory): FileStorage {
   }
 
   return {
-    getUri: (path) => getFile(path).uri,
+    getUri,
     hasFile: async (path) => getFile(path).exists,
     async listFiles(directoryPath) {
       const directory = new Directory(rootDirectory, directoryPath);
-      const entries = directory.exists ? directory.list() : [];
+      const entries = directory.exists ? await asyncFilesModule.listDirectory(directory.uri) : [];
       return entries
-        .filter((entry) => entry instanceof File)
-        .map((file) => ({
-          path: `${directoryPath}/${file.name}`,
-          byteCount: file.size,
-          modifiedAt: file.lastModified ?? 0,
+        .filter((entry) => !entry.isDirectory)
+        .map(({ name, byteCount, changedAt }) => ({
+          path: `${directoryPath}/${name}`,
+          byteCount,
+          modifiedAt: changedAt,
         }));
     },
     openFile: async (path) => openRandomAccessFile(getFile(path)),
@@ -64,15 +70,8 @@ export function createExpoFileStorage(rootDirectory: Directory): FileStorage {
     writeFile: async (path, bytes) => prepareDestination(path).write(bytes),
     moveFile: async (sourcePath, path) =>
       getFile(sourcePath).move(prepareDestination(path), { overwrite: true }),
-    async deleteFile(path) {
-      const file = getFile(path);
-      if (file.exists) file.delete();
-    },
-    async hashFile(path) {
-      const { md5 } = getFile(path);
-      if (md5 === null) throw new Error(`Cannot hash path "${path}": the file is unreadable`);
-      return md5;
-    },
+    deleteFile: (path) => asyncFilesModule.deleteFile(getUri(path)),
+    hashFile: (path) => asyncFilesModule.hashFile(getUri(path)),
     hashBytes,
     getFreeByteCount: async () => Paths.availableDiskSpace,
   };
