@@ -9,7 +9,7 @@ import { createBackendServices } from '@/services/backend/create-backend-service
 import { expoLocalization } from '@/services/clock/expo-localization';
 import { createExpoDatabase } from '@/services/database/expo-database';
 import { nativeDeviceLibrary } from '@/services/device-library/native-device-library';
-import { expoFilePicker } from '@/services/files/expo-file-picker';
+import { createExpoFilePicker } from '@/services/files/expo-file-picker';
 import {
   createExpoFileStorage,
   getCacheDirectory,
@@ -37,7 +37,7 @@ export function createDeviceServices(): AppServices {
     cacheStorage: createExpoFileStorage(getCacheDirectory()),
     database: createExpoDatabase(dataDirectory.uri),
     deviceLibrary: nativeDeviceLibrary,
-    filePicker: expoFilePicker,
+    filePicker: createExpoFilePicker(consoleLogger),
     fileStorage: createExpoFileStorage(dataDirectory),
     keyValueStorage: AsyncStorage,
     localization: expoLocalization,
