@@ -1,4 +1,4 @@
-import type { FileSelection } from '@/services/files/file-picker';
+import type { ExternalFile, FileSelection } from '@/services/files/file-picker';
 
 /** Answers each pick with `selection`. Null is a cancelled pick. */
 export function createFakeFilePicker() {
@@ -8,6 +8,15 @@ export function createFakeFilePicker() {
     pickFiles: async () => picker.selection,
     pickDirectory: async () => picker.selection,
     listSharedFiles: async () => picker.sharedSelection,
+  };
+  return picker;
+}
+
+/** Answers each pick with `file`. Null is a cancelled pick. */
+export function createFakeSingleFilePicker() {
+  const picker = {
+    file: null as ExternalFile | null,
+    pickFile: async () => picker.file,
   };
   return picker;
 }

@@ -14,3 +14,11 @@ export interface FilePicker {
   /** Returns the files that a computer has copied to the app, on platforms that allow it. */
   listSharedFiles(): Promise<FileSelection | null>;
 }
+
+/** A file outside the app's storage that is read, not imported into a folder. */
+export type ExternalFile = Omit<PickedFile, 'folder'>;
+
+export interface SingleFilePicker {
+  /** Resolves to null if the user cancels. Read the result at once: access to it is temporary. */
+  pickFile(): Promise<ExternalFile | null>;
+}

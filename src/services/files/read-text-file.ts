@@ -1,0 +1,26 @@
+import { formatByteCount } from '@/domain/text/format';
+import { TextFileError } from '@/domain/text/text-file-error';
+
+import type { ExternalFile } from './file-picker';
+import type { FileStorage } from './file-storage';
+import { readPickedFile } from './read-picked-file';
+
+const MAX_TEXT_BYTE_COUNT = 50_000_000;
+
+/**
+ * Returns the text of a user's file, without its byte order mark. Rejects with a TextFileError if
+ * the file is too large or is not UTF-8, and with the storage's error if it cannot be read.
+ */
+export async function readTextFile(fileStorage: FileStorage, file: ExternalFile): Promise<string> {
+  if (file.byteCount > MAX_TEXT_BYTE_COUNT) {
+    throw new TextFileError(`This file is larger than ${formatByteCount(MAX_TEXT_BYTE_COUNT)}.`);
+  }
+  const bytes = await readPickedFile(fileStorage, file);
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new TextFileError('This file isn’t UTF-8 text. Save it as UTF-8 and try again.', {
+      cause,
+    });
+  }
+}
