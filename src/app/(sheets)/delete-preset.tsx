@@ -1,0 +1,1 @@
+export { DeletePresetSheet as default } from '@/components/equalizer/user-preset-sheets';

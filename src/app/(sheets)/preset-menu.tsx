@@ -1,0 +1,1 @@
+export { PresetMenuSheet as default } from '@/components/equalizer/user-preset-sheets';

@@ -1,0 +1,1 @@
+export { PresetsSheet as default } from '@/components/equalizer/presets-sheet';

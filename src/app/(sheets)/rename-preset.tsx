@@ -1,0 +1,1 @@
+export { RenamePresetSheet as default } from '@/components/equalizer/user-preset-sheets';

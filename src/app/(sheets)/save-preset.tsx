@@ -1,0 +1,1 @@
+export { SavePresetSheet as default } from '@/components/equalizer/user-preset-sheets';
