@@ -11,7 +11,7 @@ import { createEmulatorServices } from '@dev/create-emulator-services';
 
 import { createBrowserAudio } from './browser-audio';
 import { browserSystemPlayer, createBrowserDeviceLibrary } from './browser-device-library';
-import { browserFilePicker } from './browser-file-picker';
+import { browserFilePicker, browserSingleFilePicker } from './browser-file-picker';
 import { createBrowserFileStorage } from './browser-file-storage';
 import { browserMediaSession } from './browser-media-session';
 import { browserNetworkMonitor } from './browser-network-monitor';
@@ -37,6 +37,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     mediaSession: browserMediaSession,
     networkMonitor: browserNetworkMonitor,
     scheduler: timerScheduler,
+    singleFilePicker: browserSingleFilePicker,
     systemPlayer: browserSystemPlayer,
   };
 }

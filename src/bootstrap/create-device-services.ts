@@ -15,6 +15,7 @@ import {
   getCacheDirectory,
   getDataDirectory,
 } from '@/services/files/expo-file-storage';
+import { expoSingleFilePicker } from '@/services/files/expo-single-file-picker';
 import { nativeAppLifecycle } from '@/services/lifecycle/native-app-lifecycle';
 import { consoleLogger } from '@/services/logging/logger';
 import { createNativeMediaSession } from '@/services/media-session/native-media-session';
@@ -49,6 +50,7 @@ export function createDeviceServices(): AppServices {
     }),
     networkMonitor: createNetInfoNetworkMonitor(),
     scheduler: createNativeScheduler(audioOutput, consoleLogger),
+    singleFilePicker: expoSingleFilePicker,
     systemPlayer: createNativeSystemPlayer(systemPlayerModule, consoleLogger),
   };
 }

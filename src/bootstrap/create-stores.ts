@@ -1,6 +1,7 @@
 import { createAlarmStore } from '@/stores/alarm/alarm-store';
 import type { AppStores } from '@/stores/app-stores';
 import { createDeviceLibraryStore } from '@/stores/device-library/device-library-store';
+import { createEqualizerStore } from '@/stores/equalizer/equalizer-store';
 import { createImportStore } from '@/stores/import/import-store';
 import { createLibraryQueries } from '@/stores/library/library-queries';
 import { createLibraryStore } from '@/stores/library/library-store';
@@ -33,6 +34,7 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
     alarmStore: await createAlarmStore(context, { networkStore, playerStore, sleepStore }),
     deviceLibraryStore: createDeviceLibraryStore(context, playerStore),
     entitlementStore,
+    equalizerStore: await createEqualizerStore(context, entitlementStore),
     importStore: createImportStore(context),
     libraryQueries: createLibraryQueries(context),
     libraryStore,

@@ -13,6 +13,7 @@ import { createToastStore } from '@/stores/toast/toast-store';
 import { connectAlarm } from './connect-alarm';
 import { connectAudioOutput } from './connect-audio-output';
 import { connectDeviceLibrary } from './connect-device-library';
+import { connectEqualizer } from './connect-equalizer';
 import { connectInterruptions } from './connect-interruptions';
 import { connectMediaSession } from './connect-media-session';
 import { connectPlayCounts } from './connect-play-counts';
@@ -50,6 +51,7 @@ async function prefetchFirstScreen(
 function connectStores(context: StoreContext, stores: AppStores): void {
   connectAudioOutput(context, stores);
   connectDeviceLibrary(context, stores);
+  connectEqualizer(context, stores);
   connectInterruptions(context, stores);
   connectMediaSession(context, stores);
   connectPlayCounts(stores);

@@ -5,7 +5,7 @@ import type { BackendServices } from './backend/backend-services';
 import type { Localization } from './clock/localization';
 import type { Database } from './database/database';
 import type { DeviceLibrary } from './device-library/device-library';
-import type { FilePicker } from './files/file-picker';
+import type { FilePicker, SingleFilePicker } from './files/file-picker';
 import type { FileStorage } from './files/file-storage';
 import type { KeyValueStorage } from './key-value/key-value-storage';
 import type { AppLifecycle } from './lifecycle/app-lifecycle';
@@ -34,5 +34,6 @@ export interface AppServices extends BackendServices {
   mediaSession: MediaSession;
   networkMonitor: NetworkMonitor;
   scheduler: Scheduler;
+  singleFilePicker: SingleFilePicker;
   systemPlayer: SystemPlayer;
 }

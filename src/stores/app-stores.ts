@@ -1,5 +1,6 @@
 import type { AlarmStore } from './alarm/alarm-store';
 import type { DeviceLibraryStore } from './device-library/device-library-store';
+import type { EqualizerStore } from './equalizer/equalizer-store';
 import type { ImportStore } from './import/import-store';
 import type { LibraryQueries } from './library/library-queries';
 import type { LibraryStore } from './library/library-store';
@@ -19,6 +20,7 @@ export interface AppStores {
   alarmStore: AlarmStore;
   deviceLibraryStore: DeviceLibraryStore;
   entitlementStore: EntitlementStore;
+  equalizerStore: EqualizerStore;
   importStore: ImportStore;
   libraryQueries: LibraryQueries;
   libraryStore: LibraryStore;

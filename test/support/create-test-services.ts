@@ -11,7 +11,7 @@ import { createFakeAudioDriver } from '@test/fakeAudioDriver';
 import { createFakeAudioSourceFactory } from '@test/fakeAudioSourceFactory';
 import { createFakeBackendClient } from '@test/fakeBackendClient';
 import { createFakeDeviceLibrary } from '@test/fakeDeviceLibrary';
-import { createFakeFilePicker } from '@test/fakeFilePicker';
+import { createFakeFilePicker, createFakeSingleFilePicker } from '@test/fakeFilePicker';
 import { createFakeKeyValueStorage } from '@test/fakeKeyValueStorage';
 import { createFakeLocalization } from '@test/fakeLocalization';
 import { createFakeMediaSession } from '@test/fakeMediaSession';
@@ -50,6 +50,7 @@ export async function createTestServices(rootDirectory: string, startTimeMs?: nu
     mediaSession: createFakeMediaSession(),
     networkMonitor: createFakeNetworkMonitor(),
     scheduler,
+    singleFilePicker: createFakeSingleFilePicker(),
     systemPlayer: createFakeSystemPlayer(audioSourceFactory),
   } satisfies AppServices;
   return { ...services, audioDriver };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { EqualizerRow } from '@/components/equalizer/equalizer-row';
 import { RowCard } from '@/components/ui/card';
 import { TabScreen, TabScrollView } from '@/components/ui/tab-screen';
 import { useTheme } from '@/hooks/use-theme';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
         <RowCard>
           <GaplessRow />
           <CrossfadeRow />
+          <EqualizerRow />
         </RowCard>
         <RowCard>
           <ThemeRow />

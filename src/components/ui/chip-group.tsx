@@ -1,18 +1,20 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { GAPS, INSETS } from '@/styles/metrics';
 
-import { Chip } from './chip';
+import { Chip, type ChipProps } from './chip';
 
 export interface ChoiceOption<Value> {
   value: Value;
   label: string;
 }
 
+export type ChipOption<Value> = ChoiceOption<Value> & ChipProps;
+
 interface ChipGroupProps<Value> {
-  options: readonly ChoiceOption<Value>[];
+  options: readonly ChipOption<Value>[];
   selectedValue: Value;
   onSelect(value: NoInfer<Value>): void;
 }
@@ -28,12 +30,14 @@ export function ChipGroup<Value extends string>({
   const { width } = useWindowDimensions();
   const animated = !useReducedMotion();
 
-  useEffect(() => {
+  const revealSelectedChip = useCallback(() => {
     const layout = chipLayouts.current.get(selectedValue);
     if (!layout) return;
     const x = Math.max(0, layout.x + (layout.width - width) / 2);
     scrollViewRef.current?.scrollTo({ x, animated });
   }, [selectedValue, width, animated]);
+
+  useEffect(revealSelectedChip, [revealSelectedChip]);
 
   return (
     <ScrollView
@@ -45,15 +49,18 @@ export function ChipGroup<Value extends string>({
       style={styles.group}
       contentContainerStyle={styles.content}
     >
-      {options.map(({ value, label }) => (
+      {options.map(({ value, ...chipProps }) => (
         <Chip
           key={value}
           role="tab"
           aria-selected={value === selectedValue}
-          label={label}
+          {...chipProps}
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
-          onLayout={(event) => chipLayouts.current.set(value, event.nativeEvent.layout)}
+          onLayout={(event) => {
+            chipLayouts.current.set(value, event.nativeEvent.layout);
+            if (value === selectedValue) revealSelectedChip();
+          }}
         />
       ))}
     </ScrollView>

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { createStylesHook } from '@/hooks/use-theme';
+import type { ColorName } from '@/styles/colors';
 import { RADII, SIZES } from '@/styles/metrics';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
 
-interface ChipProps extends TouchableProps {
+export interface ChipProps extends TouchableProps {
   label: string;
   isSelected?: boolean;
   icon?: IconName;
+  iconColor?: ColorName;
   trailingIcon?: IconName;
 }
 
@@ -18,6 +20,7 @@ export function Chip({
   label,
   isSelected = false,
   icon,
+  iconColor,
   trailingIcon,
   style,
   ...props
@@ -31,7 +34,7 @@ export function Chip({
       {...props}
       style={[styles.chip, isSelected && styles.selected, style]}
     >
-      {icon && <Icon name={icon} size={14} color={color} />}
+      {icon && <Icon name={icon} size={14} color={iconColor ?? color} />}
       <AppText variant="chip" color={color} numberOfLines={1}>
         {label}
       </AppText>

@@ -20,6 +20,8 @@ interface SheetProps {
   title: string;
   /** The label of the header button that closes the sheet. Null omits the button. */
   closeLabel?: string | null;
+  /** A button before the one that closes the sheet. */
+  headerAction?: ReactNode;
   /** By default the sheet is as tall as its content. A virtualized list needs the full height. */
   isFullHeight?: boolean;
   /** Buttons that stay below the scrolling content. */
@@ -32,6 +34,7 @@ interface SheetProps {
 export function Sheet({
   title,
   closeLabel = 'Done',
+  headerAction,
   isFullHeight,
   footer,
   children,
@@ -71,6 +74,7 @@ export function Sheet({
                 <AppText role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
                   {title}
                 </AppText>
+                {headerAction}
                 {closeLabel !== null && <TextButton label={closeLabel} onPress={closeScreen} />}
               </View>
             </View>
@@ -133,7 +137,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: GAPS.row,
     paddingHorizontal: INSETS.screen,
   },
-  title: { flex: 1, paddingVertical: 8 },
+  title: { flex: 1, marginVertical: 8 },
   scrollContent: { gap: GAPS.row, paddingHorizontal: INSETS.screen, paddingTop: 4 },
   footer: { gap: GAPS.tile, paddingHorizontal: INSETS.screen, paddingTop: INSETS.card },
 }));

@@ -4,16 +4,25 @@ import { StyleSheet } from 'react-native';
 import { SIZES } from '@/styles/metrics';
 
 import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
 
 interface TextButtonProps extends TouchableProps {
   label: string;
+  icon?: IconName;
   isCompact?: boolean;
 }
 
-export function TextButton({ label, isCompact, style, ...props }: TextButtonProps): ReactElement {
+export function TextButton({
+  label,
+  icon,
+  isCompact,
+  style,
+  ...props
+}: TextButtonProps): ReactElement {
   return (
     <Touchable hitSlop={8} {...props} style={[styles.button, style]}>
+      {icon && <Icon name={icon} size={18} color="accentText" />}
       <AppText variant={isCompact ? 'label' : 'rowTitle'} color="accentText">
         {label}
       </AppText>
@@ -22,5 +31,11 @@ export function TextButton({ label, isCompact, style, ...props }: TextButtonProp
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
 });

@@ -24,17 +24,19 @@ export function scheduleEqualPowerFade(gain: AudioParam, fade: Fade): void {
   }
 }
 
-/** Replaces the parameter's automation with a linear ramp from its present value. */
+/** Replaces the parameter's automation with a ramp from its present value. */
 export function rampToValue(
   context: BaseAudioContext,
   parameter: AudioParam,
   value: number,
   durationSec: number,
+  shape: 'linear' | 'exponential' = 'linear',
 ): void {
   const { currentTime } = context;
   const startValue = parameter.value;
   // cancelScheduledValues would jump back to where a running ramp started.
   parameter.cancelAndHoldAtTime(currentTime);
   parameter.setValueAtTime(startValue, currentTime);
-  parameter.linearRampToValueAtTime(value, currentTime + durationSec);
+  if (shape === 'linear') parameter.linearRampToValueAtTime(value, currentTime + durationSec);
+  else parameter.exponentialRampToValueAtTime(value, currentTime + durationSec);
 }

@@ -1,29 +1,12 @@
 import { fileTypeFromBuffer } from 'file-type';
 
-import type { PickedFile } from '@/domain/import/import-plan';
-import { type FileStorage, readStoredFile } from '@/services/files/file-storage';
+import type { FileStorage } from '@/services/files/file-storage';
 import { createStagingPath, type StagedFile } from '@/services/library/library-storage';
 
 const ARTWORK_DIRECTORY = 'artwork';
 const IMAGE_EXTENSIONS = ['jpg', 'png', 'webp', 'gif', 'bmp'];
 
 export const MAX_COVER_BYTE_COUNT = 20_000_000;
-
-/** Reads a small external file whole. It is copied first, because a provider may only stream it. */
-export async function readPickedFile(
-  fileStorage: FileStorage,
-  file: PickedFile,
-): Promise<Uint8Array> {
-  const stagingPath = createStagingPath();
-  try {
-    await fileStorage.copyFile(file.uri, stagingPath);
-    return await readStoredFile(fileStorage, stagingPath, (copy) =>
-      copy.readBytes(0, copy.byteCount),
-    );
-  } finally {
-    await fileStorage.deleteFile(stagingPath);
-  }
-}
 
 /** Equal images get one path. Returns null if `bytes` is not an image that a phone can display. */
 export async function stageArtwork(

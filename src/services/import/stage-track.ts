@@ -7,11 +7,12 @@ import { interpretTags } from '@/domain/import/interpret-tags';
 import { NEW_TRACK_DEFAULTS, type Track } from '@/domain/track';
 import type { AppServices } from '@/services/app-services';
 import { type FileStorage, readStoredFile } from '@/services/files/file-storage';
+import { readPickedFile } from '@/services/files/read-picked-file';
 import { createStagingPath, type StagedFile } from '@/services/library/library-storage';
 import { selectLocalTracksByHash } from '@/services/library/track-repository';
 import { readMetadata } from '@/services/metadata/read-metadata';
 
-import { MAX_COVER_BYTE_COUNT, readPickedFile, stageArtwork } from './stage-artwork';
+import { MAX_COVER_BYTE_COUNT, stageArtwork } from './stage-artwork';
 
 const TRACK_DIRECTORY = 'tracks';
 const TRACK_ID_LENGTH = 12;
