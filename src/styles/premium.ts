@@ -17,3 +17,5 @@ export const PREMIUM_SUN_COLORS = {
   pointer: '#6B2E40',
   star: '#FFFFFF',
 } as const;
+
+export const AVATAR_GRADIENT = ['#FFD08A', '#F9853F'] as const;

@@ -1,19 +1,27 @@
 import type { ReactElement } from 'react';
 
-import { InlineError } from '@/components/ui/inline-error';
+import { Button } from '@/components/ui/button';
+import { closeScreen } from '@/components/ui/navigation';
 import { Sheet, SheetScrollView } from '@/components/ui/sheet';
+import { useStoreState } from '@/hooks/use-app';
 
 import { PremiumBenefits } from './premium-benefits';
 import { PremiumHero } from './premium-hero';
+import { PurchaseControls } from './purchase-controls';
 
 export function PremiumSheet(): ReactElement {
+  const isPremium = useStoreState('entitlementStore', (state) => state.premium);
   return (
     <Sheet
       title="Premium"
-      footer={<InlineError message="Purchases aren’t available in this version of Duskdial." />}
+      footer={isPremium ? <Button label="Continue" onPress={closeScreen} /> : <PurchaseControls />}
     >
       <SheetScrollView>
-        <PremiumHero title="More room for music" message="One purchase. No subscription." />
+        {isPremium ? (
+          <PremiumHero title="Premium is yours" message="On every device where you sign in." />
+        ) : (
+          <PremiumHero title="More room for music" message="One purchase. No subscription." />
+        )}
         <PremiumBenefits />
       </SheetScrollView>
     </Sheet>

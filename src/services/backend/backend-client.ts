@@ -1,5 +1,7 @@
 import type * as z from 'zod';
 
+export const REQUEST_TIMEOUT_MS = 15_000;
+
 /**
  * - `notConfigured`: the build has no functions address.
  * - `network`: the server could not be reached.

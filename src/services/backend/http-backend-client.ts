@@ -1,6 +1,9 @@
-import { type BackendClient, BackendError, type BackendRequest } from './backend-client';
-
-export const REQUEST_TIMEOUT_MS = 15_000;
+import {
+  type BackendClient,
+  BackendError,
+  type BackendRequest,
+  REQUEST_TIMEOUT_MS,
+} from './backend-client';
 
 function getRequestUrl(functionsUrl: string, request: BackendRequest<unknown>): string {
   const queryText = Object.entries(request.query ?? {})

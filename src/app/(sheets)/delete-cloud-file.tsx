@@ -1,0 +1,1 @@
+export { DeleteCloudFileSheet as default } from '@/components/cloud/delete-cloud-file-sheet';

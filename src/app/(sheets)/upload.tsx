@@ -1,0 +1,1 @@
+export { UploadSheet as default } from '@/components/cloud/upload-sheet';

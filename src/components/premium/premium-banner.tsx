@@ -1,0 +1,45 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { ThemeContext } from '@/providers/theme-context';
+import { ARTWORK_THEME } from '@/styles/colors';
+import { GAPS, INSETS, SIZES } from '@/styles/metrics';
+import { PREMIUM_BANNER_GRADIENT } from '@/styles/premium';
+
+/** The app's only advertisement. Show it inside a Card, and only on the free plan. */
+export function PremiumBanner(): ReactElement {
+  return (
+    <ThemeContext value={ARTWORK_THEME}>
+      <LinearGradient {...PREMIUM_BANNER_GRADIENT} style={styles.banner}>
+        <View style={styles.text}>
+          <AppText variant="rowTitle">Duskdial Premium</AppText>
+          <AppText variant="subtitle">20 GB cloud, extra presets, no ads</AppText>
+        </View>
+        <Button
+          isCompact
+          label="Unlock"
+          aria-label="Unlock Premium"
+          hitSlop={4}
+          style={styles.button}
+          onPress={() => router.push('/premium')}
+        />
+      </LinearGradient>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAPS.chip,
+    paddingHorizontal: INSETS.card,
+    paddingVertical: 14,
+  },
+  text: { flex: 1, gap: 1 },
+  button: { minHeight: SIZES.chip },
+});

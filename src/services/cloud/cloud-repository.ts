@@ -1,0 +1,146 @@
+import { getCloudArtworkPath } from '@/domain/cloud/cloud-file';
+import type { SqlExecutor } from '@/services/database/database';
+import { insertRows, selectIds, selectJson } from '@/services/database/json-sql';
+import { deleteTracks } from '@/services/library/library-writer';
+import { addOrphanCandidates } from '@/services/library/orphan-files';
+import { selectTrack, updateTrack } from '@/services/library/track-repository';
+import type { CloudArtwork, CloudFile } from '@functions/api-types';
+
+export interface MissingArtwork {
+  /** One of the files that have this cover. */
+  key: string;
+  artwork: CloudArtwork;
+}
+
+export async function selectActiveUserId(executor: SqlExecutor): Promise<string | null> {
+  const [row] = await executor.selectRows<{ userId: string | null }>(
+    'SELECT userId FROM activeAccount',
+  );
+  return row?.userId ?? null;
+}
+
+export function updateActiveUserId(executor: SqlExecutor, userId: string | null): Promise<void> {
+  return executor.executeStatement('UPDATE activeAccount SET userId = ?', [userId]);
+}
+
+export function insertCloudFiles(
+  executor: SqlExecutor,
+  ownerId: string,
+  files: readonly CloudFile[],
+): Promise<void> {
+  const rows = files.map((file) => ({
+    key: file.key,
+    ownerId,
+    contentHash: file.contentHash,
+    artworkPath: file.artwork && getCloudArtworkPath(file.artwork),
+    json: JSON.stringify(file),
+  }));
+  return insertRows(executor, 'cloudFiles', rows, 'REPLACE');
+}
+
+export async function replaceCloudFiles(
+  transaction: SqlExecutor,
+  ownerId: string,
+  files: readonly CloudFile[],
+): Promise<void> {
+  await transaction.executeStatement('DELETE FROM cloudFiles WHERE ownerId = ?', [ownerId]);
+  await insertCloudFiles(transaction, ownerId, files);
+}
+
+export function deleteCloudFile(executor: SqlExecutor, key: string): Promise<void> {
+  return executor.executeStatement('DELETE FROM cloudFiles WHERE key = ?', [key]);
+}
+
+/** Deletes the account's listing, cloud tracks and downloads. */
+export async function deleteOwnerRows(transaction: SqlExecutor, ownerId: string): Promise<void> {
+  await replaceCloudFiles(transaction, ownerId, []);
+  const sql = `SELECT id FROM tracks WHERE ownerId = ? AND source = 'cloud'`;
+  await deleteTracks(transaction, await selectIds(transaction, sql, [ownerId]));
+}
+
+/** Changes nothing if an import has made the track local in the meantime. */
+export function markDownloaded(
+  executor: SqlExecutor,
+  trackId: string,
+  path: string,
+): Promise<void> {
+  return executor.executeStatement(
+    `UPDATE tracks SET uri = ?, downloaded = TRUE, availability = 'available'
+     WHERE id = ? AND source = 'cloud'`,
+    [path, trackId],
+  );
+}
+
+/** Run this in LibraryStorage.commitChange, which then deletes the file. */
+export async function unmarkDownloaded(transaction: SqlExecutor, trackId: string): Promise<void> {
+  const track = await selectTrack(transaction, trackId);
+  if (!track?.downloaded) return;
+  await addOrphanCandidates(transaction, [track.uri]);
+  await updateTrack(transaction, trackId, {
+    uri: '',
+    downloaded: false,
+    availability: 'available',
+  });
+}
+
+/** Returns the account's cloud tracks and uploaded local tracks, by title. */
+export function selectCloudTrackIds(executor: SqlExecutor, ownerId: string): Promise<string[]> {
+  return selectIds(executor, 'SELECT id FROM tracks WHERE ownerId = ? ORDER BY titleSortKey', [
+    ownerId,
+  ]);
+}
+
+export function selectStreamOnlyTrackIds(
+  executor: SqlExecutor,
+  ownerId: string,
+): Promise<string[]> {
+  return selectIds(
+    executor,
+    `SELECT id FROM tracks
+     WHERE ownerId = ? AND source = 'cloud' AND NOT downloaded ORDER BY titleSortKey`,
+    [ownerId],
+  );
+}
+
+export function selectUploadableTrackIds(executor: SqlExecutor): Promise<string[]> {
+  return selectIds(
+    executor,
+    `SELECT id FROM tracks WHERE source = 'local' AND cloudKey IS NULL ORDER BY titleSortKey`,
+  );
+}
+
+/** Returns the cloud tracks of the accounts that are not signed in. */
+export function selectHiddenTrackIds(executor: SqlExecutor): Promise<string[]> {
+  return selectIds(
+    executor,
+    `SELECT id FROM tracks
+     WHERE ownerId NOT NULL AND source = 'cloud'
+       AND ownerId IS NOT (SELECT userId FROM activeAccount)`,
+  );
+}
+
+/** Returns each cover that the account's cloud tracks lack, once, in list order. */
+export function selectMissingArtwork(
+  executor: SqlExecutor,
+  ownerId: string,
+): Promise<MissingArtwork[]> {
+  return selectJson(
+    executor,
+    `SELECT json_group_array(json_object('key', key, 'artwork', json -> 'artwork')) AS json
+     FROM (
+       SELECT file.key, file.json FROM cloudFiles AS file JOIN tracks ON cloudKey = file.key
+       WHERE file.ownerId = ? AND file.artworkPath NOT NULL
+         AND source = 'cloud' AND tracks.artworkPath IS NULL
+       GROUP BY file.artworkPath ORDER BY min(titleSortKey))`,
+    [ownerId],
+  );
+}
+
+/** Gives a downloaded cover to the cloud tracks whose files name it. */
+export function assignArtwork(executor: SqlExecutor, artworkPath: string): Promise<void> {
+  return executor.executeStatement(
+    `UPDATE tracks SET artworkPath = ?1
+     WHERE source = 'cloud' AND cloudKey IN (SELECT key FROM cloudFiles WHERE artworkPath = ?1)`,
+    [artworkPath],
+  );
+}

@@ -1,0 +1,177 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { CloudError, getCloudFailureReason } from '@/domain/cloud/cloud-error';
+import { type FileTrack, isFileTrack } from '@/domain/cloud/cloud-file';
+import {
+  createQueuedJob,
+  RUNNING_STATES,
+  summarizeJobs,
+  type TransferJob,
+  type TransferKind,
+} from '@/domain/cloud/transfer-job';
+import type { TransferOptions } from '@/services/cloud/file-transfer';
+import { deleteJobs, saveJobs, selectJobs } from '@/services/cloud/transfer-repository';
+import { selectTrack } from '@/services/library/track-repository';
+import type { StoreContext } from '@/stores/store-context';
+
+export interface TransferTask extends Required<TransferOptions> {
+  ownerId: string;
+  track: FileTrack;
+}
+
+export interface TransferState {
+  /** The unfinished jobs by track id, in order. The running one is `queued` here. */
+  jobs: ReadonlyMap<string, TransferJob>;
+  /** Separate from `jobs`, so that its progress reaches only the row that shows it. */
+  runningJob: TransferJob | null;
+  /** The jobs that are done or have failed since the queue was last empty. */
+  finishedJobs: readonly TransferJob[];
+  /** Also retries a failed job. */
+  addJobs(trackIds: readonly string[]): void;
+  cancelJobs(trackIds: readonly string[]): void;
+  /** Stops the running job and loads the stored jobs of `ownerId`. */
+  setOwner(ownerId: string | null): Promise<void>;
+  /** Disabling stops the running job, which stays queued. */
+  setEnabled(isEnabled: boolean): void;
+}
+
+export type TransferStore = StoreApi<TransferState>;
+
+export function getTransferJob(
+  { jobs, runningJob }: TransferState,
+  trackId: string,
+): TransferJob | undefined {
+  return runningJob?.trackId === trackId ? runningJob : jobs.get(trackId);
+}
+
+/** Runs jobs one at a time. They are stored, so that they continue after a restart. */
+export function createTransferStore(
+  { database, logger, toastStore }: StoreContext,
+  kind: TransferKind,
+  transferTrack: (task: TransferTask) => Promise<void>,
+): TransferStore {
+  const { showError, showToast } = toastStore.getState();
+  const store = createStore<TransferState>(() => ({
+    jobs: new Map(),
+    runningJob: null,
+    finishedJobs: [],
+    addJobs,
+    cancelJobs,
+    setOwner,
+    setEnabled,
+  }));
+  const { getState, setState } = store;
+  let ownerId: string | null = null;
+  let isEnabled = false;
+  /** Set until the running job has settled, which is later than its abort. */
+  let runningController: AbortController | null = null;
+
+  function reportSaveFailure(error: unknown): void {
+    showError(`Your list of ${kind}s couldn’t be saved.`, error);
+  }
+
+  function storeJobs(jobs: TransferJob[]): void {
+    if (ownerId === null) return;
+    const entries = jobs.map((job) => [job.trackId, job] as const);
+    setState({ jobs: new Map([...getState().jobs, ...entries]) });
+    saveJobs(database, kind, ownerId, jobs).catch(reportSaveFailure);
+  }
+
+  function removeJobs(trackIds: readonly string[]): void {
+    const jobs = new Map(getState().jobs);
+    trackIds.forEach((trackId) => jobs.delete(trackId));
+    setState({ jobs });
+    deleteJobs(database, kind, trackIds).catch(reportSaveFailure);
+  }
+
+  function stopRunningJob(): void {
+    runningController?.abort();
+    setState({ runningJob: null });
+  }
+
+  /** Resolves to the job in its final state. */
+  async function runJob(
+    trackId: string,
+    jobOwnerId: string,
+    signal: AbortSignal,
+  ): Promise<TransferJob> {
+    const job = { ...createQueuedJob(trackId), state: RUNNING_STATES[kind] };
+    setState({ runningJob: job });
+    try {
+      const track = await selectTrack(database, trackId);
+      if (!track || !isFileTrack(track))
+        throw new CloudError('missingFile', `trackId "${trackId}" has no file`);
+      await transferTrack({
+        ownerId: jobOwnerId,
+        track,
+        signal,
+        onProgress(byteCount) {
+          if (!signal.aborted)
+            setState({ runningJob: { ...job, progress: byteCount / track.byteCount } });
+        },
+      });
+      return { ...job, state: 'done', progress: 1 };
+    } catch (error) {
+      if (!(error instanceof CloudError)) logger.logError(error);
+      return { ...job, state: 'failed', error: getCloudFailureReason(error) };
+    }
+  }
+
+  function finishJob(job: TransferJob): void {
+    if (job.state === 'done') removeJobs([job.trackId]);
+    else storeJobs([job]);
+    setState({ runningJob: null, finishedJobs: [...getState().finishedJobs, job] });
+  }
+
+  function reportFinishedJobs(): void {
+    const { finishedJobs } = getState();
+    if (finishedJobs.length === 0) return;
+    const hasFailure = finishedJobs.some(({ state }) => state === 'failed');
+    const showSummary = hasFailure ? showError : showToast;
+    showSummary(summarizeJobs(kind, finishedJobs));
+    setState({ finishedJobs: [] });
+  }
+
+  async function runQueuedJobs(): Promise<void> {
+    while (isEnabled && ownerId !== null && !runningController) {
+      const nextJob = [...getState().jobs.values()].find(({ state }) => state === 'queued');
+      if (!nextJob) return reportFinishedJobs();
+      runningController = new AbortController();
+      const { signal } = runningController;
+      const finishedJob = await runJob(nextJob.trackId, ownerId, signal);
+      runningController = null;
+      if (!signal.aborted) finishJob(finishedJob);
+    }
+  }
+
+  function addJobs(trackIds: readonly string[]): void {
+    storeJobs(trackIds.map(createQueuedJob));
+    void runQueuedJobs();
+  }
+
+  function cancelJobs(trackIds: readonly string[]): void {
+    const { runningJob } = getState();
+    if (runningJob && trackIds.includes(runningJob.trackId)) stopRunningJob();
+    removeJobs(trackIds);
+  }
+
+  async function setOwner(nextOwnerId: string | null): Promise<void> {
+    stopRunningJob();
+    ownerId = nextOwnerId;
+    setState({ jobs: new Map(), finishedJobs: [] });
+    if (nextOwnerId === null) return;
+    const storedJobs = await selectJobs(database, kind, nextOwnerId);
+    if (ownerId !== nextOwnerId) return;
+    const entries = storedJobs.map((job) => [job.trackId, job] as const);
+    setState({ jobs: new Map([...entries, ...getState().jobs]) });
+    void runQueuedJobs();
+  }
+
+  function setEnabled(value: boolean): void {
+    isEnabled = value;
+    if (isEnabled) void runQueuedJobs();
+    else stopRunningJob();
+  }
+
+  return store;
+}
