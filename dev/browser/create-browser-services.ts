@@ -7,7 +7,6 @@ import { nativeAppLifecycle } from '@/services/lifecycle/native-app-lifecycle';
 import { consoleLogger } from '@/services/logging/logger';
 import { timerScheduler } from '@/services/scheduler/timer-scheduler';
 import { createFakeAlarmNotifier } from '@test/fakeAlarmNotifier';
-import { createEmulatorServices } from '@dev/create-emulator-services';
 
 import { createBrowserAudio } from './browser-audio';
 import { browserSystemPlayer, createBrowserDeviceLibrary } from './browser-device-library';
@@ -15,13 +14,14 @@ import { browserFilePicker, browserSingleFilePicker } from './browser-file-picke
 import { createBrowserFileStorage } from './browser-file-storage';
 import { browserMediaSession } from './browser-media-session';
 import { browserNetworkMonitor } from './browser-network-monitor';
+import { createBrowserBackend } from './create-browser-backend';
 
 export async function createBrowserServices(): Promise<AppServices> {
   const { audioOutput, audioSourceFactory } = createBrowserAudio(consoleLogger);
   const cacheStorage = await createBrowserFileStorage('duskdial-cache');
   const fileStorage = await createBrowserFileStorage('duskdial-files');
   return {
-    ...createEmulatorServices(),
+    ...(await createBrowserBackend({ cacheStorage, fileStorage, scheduler: timerScheduler })),
     alarmNotifier: createFakeAlarmNotifier(),
     appLifecycle: nativeAppLifecycle,
     audioOutput,

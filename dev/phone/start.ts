@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
+import { getReactNativePersistence } from 'firebase/auth';
 import { nanoid } from 'nanoid/non-secure';
 
 import { createDeviceServices } from '@/bootstrap/create-device-services';
@@ -12,7 +14,10 @@ async function downloadToCache(url: string): Promise<string> {
 }
 
 async function startDevelopmentBuild(): Promise<void> {
-  const app = await registerApp({ ...createDeviceServices(), ...createEmulatorServices() });
+  const services = createDeviceServices();
+  const persistence = getReactNativePersistence(AsyncStorage);
+  const emulatorServices = createEmulatorServices(services.fileTransfer, persistence);
+  const app = await registerApp({ ...services, ...emulatorServices });
   if (await claimFirstLaunch(app)) await importSamples(app, downloadToCache);
 }
 

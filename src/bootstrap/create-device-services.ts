@@ -4,8 +4,7 @@ import { Image } from 'react-native';
 import { expoAlarmNotifier } from '@/services/alarm/expo-alarm-notifier';
 import type { AppServices } from '@/services/app-services';
 import { createNativeAudio } from '@/services/audio/native-audio';
-import { readBackendConfig } from '@/services/backend/backend-config';
-import { createBackendServices } from '@/services/backend/create-backend-services';
+import { createDeviceBackend } from '@/services/backend/create-device-backend';
 import { expoLocalization } from '@/services/clock/expo-localization';
 import { createExpoDatabase } from '@/services/database/expo-database';
 import { nativeDeviceLibrary } from '@/services/device-library/native-device-library';
@@ -29,17 +28,20 @@ import { systemPlayerModule } from '@modules/device-audio/system-player';
 export function createDeviceServices(): AppServices {
   const dataDirectory = getDataDirectory();
   const { audioOutput, audioSourceFactory } = createNativeAudio(consoleLogger);
+  const cacheStorage = createExpoFileStorage(getCacheDirectory());
+  const fileStorage = createExpoFileStorage(dataDirectory);
+  const scheduler = createNativeScheduler(audioOutput, consoleLogger);
   return {
-    ...createBackendServices(readBackendConfig(consoleLogger)),
+    ...createDeviceBackend({ cacheStorage, fileStorage, scheduler }, consoleLogger),
     alarmNotifier: expoAlarmNotifier,
     appLifecycle: nativeAppLifecycle,
     audioOutput,
     audioSourceFactory,
-    cacheStorage: createExpoFileStorage(getCacheDirectory()),
+    cacheStorage,
     database: createExpoDatabase(dataDirectory.uri),
     deviceLibrary: nativeDeviceLibrary,
     filePicker: createExpoFilePicker(consoleLogger),
-    fileStorage: createExpoFileStorage(dataDirectory),
+    fileStorage,
     keyValueStorage: AsyncStorage,
     localization: expoLocalization,
     logger: consoleLogger,
@@ -49,8 +51,8 @@ export function createDeviceServices(): AppServices {
       addBecomingNoisyListener,
     }),
     networkMonitor: createNetInfoNetworkMonitor(),
-    scheduler: createNativeScheduler(audioOutput, consoleLogger),
     singleFilePicker: expoSingleFilePicker,
+    scheduler,
     systemPlayer: createNativeSystemPlayer(systemPlayerModule, consoleLogger),
   };
 }

@@ -4,16 +4,24 @@ import { getExactDurationSec } from '@/domain/playback/transition';
 import type { Track } from '@/domain/track';
 import type { AudioSource, SourceRequest } from '@/services/audio/audio-source';
 import type { Playable } from '@/services/audio/playable';
+import { openCloudStream } from '@/services/cloud/open-cloud-stream';
 import { openStoredTrack } from '@/services/playback/open-stored-track';
 import { createDevicePlayable } from '@/services/system-player/device-playable';
+import type { NetworkStore } from '@/stores/network/network-store';
 import type { StoreContext } from '@/stores/store-context';
 
 /** Returns the function that pairs each kind of media with the source that plays it. */
-export function createPlayableFactory(context: StoreContext): (media: Media) => Playable {
+export function createPlayableFactory(
+  context: StoreContext,
+  networkStore: NetworkStore,
+): (media: Media) => Playable {
   async function openTrack(track: Track, request: SourceRequest): Promise<AudioSource> {
     switch (track.source) {
       case 'local':
         return openStoredTrack(context, track, request);
+      case 'cloud':
+        if (track.downloaded) return openStoredTrack(context, track, request);
+        return openCloudStream(context, track, request, networkStore.getState());
       default:
         throw new PlaybackError('disabled', `track.source "${track.source}" cannot be played`);
     }

@@ -16,6 +16,7 @@ import { createSettingsStore } from '@/stores/settings/settings-store';
 import { createSleepStore } from '@/stores/sleep/sleep-store';
 import type { StoreContext } from '@/stores/store-context';
 
+import { createAccountStores } from './create-account-stores';
 import { createPlayableFactory } from './create-playable';
 
 /** Creates each store after the stores that it depends on. */
@@ -24,13 +25,14 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
   const settingsStore = await createSettingsStore(context);
   const entitlementStore = await createEntitlementStore(context);
   const positionStore = createPositionStore();
-  const createPlayable = createPlayableFactory(context);
+  const createPlayable = createPlayableFactory(context, networkStore);
   const playerStore = createPlayerStore({ context, positionStore, settingsStore, createPlayable });
   const libraryStore = await createLibraryStore(context, playerStore);
   const playlistQueries = createPlaylistQueries(context);
   const stationStore = await createStationStore(context, playerStore);
   const sleepStore = await createSleepStore(context, { playerStore, stationStore });
   return {
+    ...(await createAccountStores(context, { entitlementStore, playerStore, stationStore })),
     alarmStore: await createAlarmStore(context, { networkStore, playerStore, sleepStore }),
     deviceLibraryStore: createDeviceLibraryStore(context, playerStore),
     entitlementStore,

@@ -10,8 +10,10 @@ import type { App, AppStores } from '@/stores/app-stores';
 import type { StoreContext } from '@/stores/store-context';
 import { createToastStore } from '@/stores/toast/toast-store';
 
+import { connectAccount, restoreAccount } from './connect-account';
 import { connectAlarm } from './connect-alarm';
 import { connectAudioOutput } from './connect-audio-output';
+import { connectCloud } from './connect-cloud';
 import { connectDeviceLibrary } from './connect-device-library';
 import { connectEqualizer } from './connect-equalizer';
 import { connectInterruptions } from './connect-interruptions';
@@ -49,7 +51,9 @@ async function prefetchFirstScreen(
 
 /** Subscribes each part of the app that reacts to another. */
 function connectStores(context: StoreContext, stores: AppStores): void {
+  connectAccount(context, stores);
   connectAudioOutput(context, stores);
+  connectCloud(context, stores);
   connectDeviceLibrary(context, stores);
   connectEqualizer(context, stores);
   connectInterruptions(context, stores);
@@ -63,6 +67,7 @@ async function finishLaunch(context: StoreContext, stores: AppStores): Promise<v
   await stores.playerStore.getState().restoreSavedQueue().catch(context.logger.logError);
   connectAlarm(context, stores);
   await context.playbackCache.trimFiles().catch(context.logger.logError);
+  await restoreAccount(stores).catch(context.logger.logError);
 }
 
 /** Resolves when the first screen can render. */

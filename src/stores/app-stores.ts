@@ -1,3 +1,4 @@
+import type { AccountStores } from './account/account-stores';
 import type { AlarmStore } from './alarm/alarm-store';
 import type { DeviceLibraryStore } from './device-library/device-library-store';
 import type { EqualizerStore } from './equalizer/equalizer-store';
@@ -16,7 +17,7 @@ import type { SleepStore } from './sleep/sleep-store';
 import type { StoreContext } from './store-context';
 import type { ToastStore } from './toast/toast-store';
 
-export interface AppStores {
+export interface AppStores extends AccountStores {
   alarmStore: AlarmStore;
   deviceLibraryStore: DeviceLibraryStore;
   entitlementStore: EntitlementStore;

@@ -9,7 +9,6 @@ import { createFakeAlarmNotifier } from '@test/fakeAlarmNotifier';
 import { createFakeAppLifecycle } from '@test/fakeAppLifecycle';
 import { createFakeAudioDriver } from '@test/fakeAudioDriver';
 import { createFakeAudioSourceFactory } from '@test/fakeAudioSourceFactory';
-import { createFakeBackendClient } from '@test/fakeBackendClient';
 import { createFakeDeviceLibrary } from '@test/fakeDeviceLibrary';
 import { createFakeFilePicker, createFakeSingleFilePicker } from '@test/fakeFilePicker';
 import { createFakeKeyValueStorage } from '@test/fakeKeyValueStorage';
@@ -18,6 +17,8 @@ import { createFakeMediaSession } from '@test/fakeMediaSession';
 import { createFakeNetworkMonitor } from '@test/fakeNetworkMonitor';
 import { createFakeScheduler } from '@test/fakeScheduler';
 import { createFakeSystemPlayer } from '@test/fakeSystemPlayer';
+
+import { createTestBackend } from './create-test-backend';
 
 function createStorage(directory: string) {
   mkdirSync(directory, { recursive: true });
@@ -34,11 +35,11 @@ export async function createTestServices(rootDirectory: string, startTimeMs?: nu
   const cacheStorage = createStorage(join(rootDirectory, 'cache'));
   const fileStorage = createStorage(join(rootDirectory, 'files'));
   const services = {
+    ...createTestBackend({ cacheStorage, fileStorage, scheduler }, join(rootDirectory, 'cloud')),
     alarmNotifier: createFakeAlarmNotifier(),
     appLifecycle: createFakeAppLifecycle(),
     audioOutput: createAudioOutput(audioDriver, logger),
     audioSourceFactory,
-    backendClient: createFakeBackendClient(),
     cacheStorage,
     database: createSqlJsDatabase(await openSqlJsConnection()),
     deviceLibrary: createFakeDeviceLibrary(),

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AccountCard } from '@/components/account/account-card';
+import { DeleteAccountCard } from '@/components/account/delete-account-card';
+import { ClearCacheRow } from '@/components/cloud/clear-cache-row';
 import { EqualizerRow } from '@/components/equalizer/equalizer-row';
+import { PremiumCard } from '@/components/premium/premium-card';
 import { RowCard } from '@/components/ui/card';
 import { TabScreen, TabScrollView } from '@/components/ui/tab-screen';
 import { useTheme } from '@/hooks/use-theme';
@@ -15,6 +19,8 @@ export function SettingsScreen(): ReactElement {
   return (
     <TabScreen title="Settings" style={!isDark && { backgroundColor: colors.sheetBackground }}>
       <TabScrollView contentStyle={styles.content}>
+        <AccountCard />
+        <PremiumCard />
         <RowCard>
           <GaplessRow />
           <CrossfadeRow />
@@ -22,7 +28,9 @@ export function SettingsScreen(): ReactElement {
         </RowCard>
         <RowCard>
           <ThemeRow />
+          <ClearCacheRow />
         </RowCard>
+        <DeleteAccountCard />
       </TabScrollView>
     </TabScreen>
   );

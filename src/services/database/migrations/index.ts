@@ -1,6 +1,7 @@
 import { CREATE_LIBRARY } from './001-library';
 import { CREATE_QUEUE } from './002-queue';
 import { CREATE_PLAYLISTS } from './003-playlists';
+import { CREATE_CLOUD } from './004-cloud';
 import { CREATE_DEVICE_LIBRARY } from './005-device-library';
 
 /** `PRAGMA user_version` counts the applied entries. Append only: a released entry never changes. */
@@ -8,5 +9,6 @@ export const MIGRATIONS: readonly string[] = [
   CREATE_LIBRARY,
   CREATE_QUEUE,
   CREATE_PLAYLISTS,
+  CREATE_CLOUD,
   CREATE_DEVICE_LIBRARY,
 ];
