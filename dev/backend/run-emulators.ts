@@ -23,6 +23,8 @@ const CLI_VARIABLES = {
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
   FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+  // Without this, discovery listens on every interface, at a random port that may be Metro's.
+  FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
 };
 
 /** Calls `onReady` when the emulators accept requests. Rejects when they fail or exit. */

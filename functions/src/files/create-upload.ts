@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type {
   CloudFileMetadata,
   CreateUploadResponse,
@@ -26,6 +28,8 @@ import { getUserDocument, toUsageRecord } from './usage';
 const URL_LIFETIME_MS = 15 * MINUTE_MS;
 // Long enough to send 500 MB at 200 kbit/s.
 const RESERVATION_LIFETIME_MS = 6 * HOUR_MS;
+// An account's concurrent uploads all contend for its usage document.
+const MAX_ATTEMPT_COUNT = 10;
 
 // A key is reused only for the same bytes, so its earlier URLs cannot write more than it reserves.
 function hasSameContent(first: CloudFileMetadata, second: CloudFileMetadata): boolean {
@@ -37,31 +41,29 @@ function hasSameContent(first: CloudFileMetadata, second: CloudFileMetadata): bo
 }
 
 /** Returns the stored file that has this audio, or else a new or renewed reservation. */
-function reserveUpload(
+async function reserveUpload(
   { firestore, getTime }: ServerContext,
+  transaction: Transaction,
   userId: string,
   metadata: CloudFileMetadata,
 ): Promise<FileRecord> {
   const files = getFileCollection(firestore, userId);
   const sameAudioQuery = files.where('upload.metadata.contentHash', '==', metadata.contentHash);
+  const usage = toUsageRecord(await transaction.get(getUserDocument(firestore, userId)));
+  const records = (await transaction.get(sameAudioQuery)).docs.map((snapshot) => snapshot.data());
+  const storedRecord = records.find((record) => record.state === 'stored');
+  if (storedRecord) return storedRecord;
 
-  return firestore.runTransaction(async (transaction) => {
-    const usage = toUsageRecord(await transaction.get(getUserDocument(firestore, userId)));
-    const records = (await transaction.get(sameAudioQuery)).docs.map((snapshot) => snapshot.data());
-    const storedRecord = records.find((record) => record.state === 'stored');
-    if (storedRecord) return storedRecord;
-
-    const before = records.find((record) => hasSameContent(record.upload.metadata, metadata));
-    if (!before) checkFreeSpace(usage, metadata);
-    const key = before?.upload.key ?? files.doc().id;
-    const after: FileRecord = {
-      state: 'pending',
-      upload: { userId, key, metadata, urlExpiresAt: getTime() + URL_LIFETIME_MS },
-      expiresAt: getTime() + RESERVATION_LIFETIME_MS,
-    };
-    writeFileRecord(transaction, files.doc(key), { before, after });
-    return after;
-  });
+  const before = records.find((record) => hasSameContent(record.upload.metadata, metadata));
+  if (!before) checkFreeSpace(usage, metadata);
+  const key = before?.upload.key ?? files.doc().id;
+  const after: FileRecord = {
+    state: 'pending',
+    upload: { userId, key, metadata, urlExpiresAt: getTime() + URL_LIFETIME_MS },
+    expiresAt: getTime() + RESERVATION_LIFETIME_MS,
+  };
+  writeFileRecord(transaction, files.doc(key), { before, after });
+  return after;
 }
 
 async function signUpload(storage: ObjectStorage, upload: Upload): Promise<UploadReservation> {
@@ -81,7 +83,10 @@ export async function handleCreateUpload(
 ): Promise<CreateUploadResponse> {
   checkPlanLimits(caller, metadata);
   await expireReservations(context, getFileCollection(context.firestore, caller.userId));
-  const record = await reserveUpload(context, caller.userId, metadata);
+  const record = await context.firestore.runTransaction(
+    (transaction) => reserveUpload(context, transaction, caller.userId, metadata),
+    { maxAttempts: MAX_ATTEMPT_COUNT },
+  );
   if (record.state === 'stored') return { status: 'stored', file: toCloudFile(record) };
   return signUpload(context.objectStorage, record.upload);
 }

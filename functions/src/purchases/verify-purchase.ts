@@ -3,10 +3,16 @@ import { ApiError } from '@functions/http/api-error';
 import type { Caller } from '@functions/http/authenticate-caller';
 import type { ServerContext } from '@functions/server-context';
 
-import { verifyAppStoreReceipt } from './app-store-receipt';
 import { verifyPlayStoreReceipt } from './play-store-receipt';
 import { findValidPurchase, recordPurchase } from './purchase-records';
-import { createReceiptError } from './receipt';
+import { createReceiptError, type ReceiptConfig, type VerifiedPurchase } from './receipt';
+
+async function verifyReceipt(config: ReceiptConfig, receipt: Receipt): Promise<VerifiedPurchase> {
+  if (receipt.source === 'playStore') return verifyPlayStoreReceipt(config, receipt);
+  // Loaded on demand, because the X.509 library would slow the cold start of every function.
+  const { verifyAppStoreReceipt } = await import('./app-store-receipt');
+  return verifyAppStoreReceipt(config, receipt);
+}
 
 /** Makes the premium claims match the user's purchases, and keeps every other claim. */
 async function updatePremiumClaims(
@@ -27,11 +33,7 @@ export async function handleVerifyPurchase(
   caller: Caller,
   receipt: Receipt,
 ): Promise<PremiumClaims> {
-  const purchase =
-    receipt.source === 'appStore'
-      ? await verifyAppStoreReceipt(context.receiptConfig, receipt)
-      : verifyPlayStoreReceipt(context.receiptConfig, receipt);
-
+  const purchase = await verifyReceipt(context.receiptConfig, receipt);
   const record = await recordPurchase(context.firestore, caller.userId, purchase);
   if (record.isRevoked) {
     if (record.userId) await updatePremiumClaims(context, record.userId);
