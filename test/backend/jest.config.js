@@ -6,6 +6,7 @@ module.exports = {
   displayName: 'backend',
   rootDir: '../..',
   testMatch: ['<rootDir>/test/backend/**/*.test.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/backend/support/setup.ts'],
   testTimeout: 90_000,
   // The cleanup tests advance the clock, which would expire the uploads of a concurrent test.
   maxWorkers: 1,

@@ -1,6 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
-import type { CloudFileMetadata, UploadTarget } from '@functions/api-types';
+import type { CloudFileMetadata } from '@functions/api-types';
+import { describeContent, putBytes } from '@test/support/object-content';
 
 import { callFunctionOrThrow } from './emulators';
 import type { TestUser } from './users';
@@ -9,10 +10,6 @@ interface UploadOptions {
   audio?: Buffer;
   artwork?: Buffer;
   metadata?: Partial<CloudFileMetadata>;
-}
-
-export function describeContent(bytes: Buffer) {
-  return { byteCount: bytes.length, contentHash: createHash('md5').update(bytes).digest('hex') };
 }
 
 /** Each call describes different content, unless `overrides` has a contentHash. */
@@ -42,10 +39,6 @@ export function createMetadata(overrides: Partial<CloudFileMetadata> = {}): Clou
     artwork: null,
     ...overrides,
   };
-}
-
-export function putBytes({ url, headers }: UploadTarget, bytes: Buffer) {
-  return fetch(url, { method: 'PUT', headers, body: new Uint8Array(bytes) });
 }
 
 /** Calls createUpload, by default for 1,000 random bytes without artwork. */
