@@ -3,6 +3,7 @@ const SOURCE_PATTERN = '\\.[jt]sx?$';
 const ESM_PACKAGES = [
   ...['music-metadata', 'strtok3', 'token-types', 'file-type', 'uint8array-extras', 'win-guid'],
   ...['media-typer', 'content-type', '@borewit', '@tokenizer', '@shopify/flash-list', 'nanoid'],
+  ...['jose', '@peculiar', 'asn1js'],
 ];
 
 const MODULE_NAME_MAPPER = {
