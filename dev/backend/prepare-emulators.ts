@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 
 import { DEV_HOST } from '@dev/server/listen-host';
+import { writeDevStationIndex } from '@dev/stations/write-dev-index';
 import type { Settings } from '@functions/settings';
 
 import { EMULATOR_PORTS } from './emulator-config';
@@ -41,5 +42,6 @@ export async function prepareEmulators(settings: Settings): Promise<void> {
   writeDotenvFile('.env.local', parameters);
   writeDotenvFile('.secret.local', { STORAGE_SECRET_ACCESS_KEY });
 
+  writeDevStationIndex(join(OUTPUT_DIRECTORY, 'data'));
   await build(getBundleOptions(OUTPUT_DIRECTORY));
 }

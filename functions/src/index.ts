@@ -14,6 +14,8 @@ import { receiptSchema } from './purchases/receipt';
 import { handleVerifyPurchase } from './purchases/verify-purchase';
 import { SECRETS } from './settings';
 
+export { searchStations } from './stations/search-stations';
+
 export const verifyPurchase = defineApiFunction<'verifyPurchase'>(
   receiptSchema,
   handleVerifyPurchase,

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+export const MAX_STATION_NAME_LENGTH = 120;
+
 export const stationSchema = z.object({
   stationId: z.string().min(1),
   name: z.string().min(1),
