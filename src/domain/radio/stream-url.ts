@@ -1,0 +1,11 @@
+export const MAX_STREAM_URL_LENGTH = 2000;
+
+/** Returns the absolute http(s) URL that `text` names, or null. The decoder would also open a file URL. */
+export function parseStreamUrl(text: string, baseUrl?: string): string | null {
+  try {
+    const { href } = new URL(text, baseUrl);
+    return /^https?:\/\//.test(href) && href.length <= MAX_STREAM_URL_LENGTH ? href : null;
+  } catch {
+    return null;
+  }
+}
