@@ -6,7 +6,6 @@ import { test } from 'node:test';
 import { httpStreamProbe } from '@/services/radio/http-stream-probe';
 import { sendIcyStream } from '@dev/stations/icy-stream';
 import { createStation } from '@test/support/create-station';
-import { startHttpServer } from '@test/support/http-server';
 
 import { waitUntil } from './host/runtime';
 import { startIcecast } from './support/icecast';
@@ -17,6 +16,7 @@ import {
   measureTone,
   waitForStatus,
 } from './support/native-app';
+import { serveStation } from './support/station-server';
 import { createToneFile, TONE_AMPLITUDE } from './support/tone-file';
 
 function createToneStream(fileName: string, contentType: string, encoderArguments: string[] = []) {
@@ -25,12 +25,6 @@ function createToneStream(fileName: string, contentType: string, encoderArgument
 }
 
 const MP3_STREAM = createToneStream('tone.mp3', 'audio/mpeg', ['-write_xing', '0']);
-
-async function serveStation(context, listener) {
-  const server = await startHttpServer(listener);
-  context.after(server.close);
-  return server;
-}
 
 async function playStream(context, streamUrl: string) {
   const app = await launchNativeApp(context, () => ({ streamProbe: httpStreamProbe }));

@@ -6,8 +6,8 @@ import type { TestContext } from 'node:test';
 
 import { waitUntil } from '@test/native/host/runtime';
 import { getEnvironmentVariable } from '@test/native/host/runtime/addon';
-import { startHttpServer } from '@test/support/http-server';
 
+import { serveStation } from './station-server';
 import { createRunDirectory, createToneFile } from './tone-file';
 
 const PASSWORD = 'test';
@@ -24,15 +24,15 @@ function createConfig(port: string) {
   </icecast>`;
 }
 
-async function findFreePort() {
-  const server = await startHttpServer(() => {});
+async function findFreePort(test: TestContext) {
+  const server = await serveStation(test, () => {});
   server.close();
   return new URL(server.url).port;
 }
 
 /** Runs icecast2 on loopback until `test` ends, with one mount that plays a 1 kHz tone in MP3. */
 export async function startIcecast(test: TestContext) {
-  const port = await findFreePort();
+  const port = await findFreePort(test);
   const configPath = join(createRunDirectory(), 'icecast.xml');
   writeFileSync(configPath, createConfig(port));
   const server = spawn('icecast2', ['-c', configPath]);

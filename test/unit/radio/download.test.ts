@@ -12,9 +12,9 @@ function sendPage(request, response, maxPageSize = Infinity) {
 }
 
 async function downloadIds(listener) {
-  const server = await startHttpServer(listener);
-  const options = { serverUrl: server.url, pageSize: 2, retryDelayMs: 0, onProgress() {} };
-  const rows = await downloadRows(options).finally(server.close);
+  const serverUrl = await startHttpServer(listener);
+  const options = { serverUrl, pageSize: 2, retryDelayMs: 0, onProgress() {} };
+  const rows = await downloadRows(options);
   return rows.map(({ stationuuid }) => stationuuid);
 }
 

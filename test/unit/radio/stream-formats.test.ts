@@ -40,10 +40,10 @@ describe('parseStreamPlaylist', () => {
 
 describe('httpStreamProbe', () => {
   async function identifyResponse(listener) {
-    const server = await startHttpServer(listener);
-    return httpStreamProbe
-      .identifyContent(server.url, new AbortController().signal)
-      .finally(server.close);
+    return httpStreamProbe.identifyContent(
+      await startHttpServer(listener),
+      new AbortController().signal,
+    );
   }
 
   test.each([
