@@ -2,6 +2,9 @@ const path = require('node:path');
 
 const BUNDLE_IDENTIFIER = 'app.duskdial.player';
 
+/** Firebase's hosts, which carry account traffic and keep App Transport Security. */
+const HTTPS_ONLY_DOMAINS = ['cloudfunctions.net', 'run.app', 'googleapis.com'];
+
 /** Absolute, because the Expo project in dev/ reuses this configuration. */
 function getAssetPath(relativePath) {
   return path.join(__dirname, 'assets', relativePath);
@@ -23,6 +26,13 @@ module.exports = {
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       NSAppleMusicUsageDescription: 'Duskdial lists and plays the songs in your music library.',
+      // A fifth of radio stations are plain http.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: true,
+        NSExceptionDomains: Object.fromEntries(
+          HTTPS_ONLY_DOMAINS.map((domain) => [domain, { NSIncludesSubdomains: true }]),
+        ),
+      },
       UIFileSharingEnabled: true,
       LSSupportsOpeningDocumentsInPlace: true,
     },
@@ -42,6 +52,7 @@ module.exports = {
     },
   },
   plugins: [
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     [
       'expo-media-library',
       { granularPermissions: ['audio'], photosPermission: false, savePhotosPermission: false },

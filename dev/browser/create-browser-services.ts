@@ -5,7 +5,9 @@ import { expoLocalization } from '@/services/clock/expo-localization';
 import { createExpoDatabase } from '@/services/database/expo-database';
 import { nativeAppLifecycle } from '@/services/lifecycle/native-app-lifecycle';
 import { consoleLogger } from '@/services/logging/logger';
+import { httpStreamProbe } from '@/services/radio/http-stream-probe';
 import { timerScheduler } from '@/services/scheduler/timer-scheduler';
+import { addSongTitles } from '@dev/stations/browser-song-titles';
 import { createFakeAlarmNotifier } from '@test/fakeAlarmNotifier';
 
 import { createBrowserAudio } from './browser-audio';
@@ -25,7 +27,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     alarmNotifier: createFakeAlarmNotifier(),
     appLifecycle: nativeAppLifecycle,
     audioOutput,
-    audioSourceFactory,
+    audioSourceFactory: addSongTitles(audioSourceFactory),
     cacheStorage,
     database: createExpoDatabase(),
     deviceLibrary: createBrowserDeviceLibrary(),
@@ -38,6 +40,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     networkMonitor: browserNetworkMonitor,
     scheduler: timerScheduler,
     singleFilePicker: browserSingleFilePicker,
+    streamProbe: httpStreamProbe,
     systemPlayer: browserSystemPlayer,
   };
 }

@@ -4,6 +4,7 @@ import express from 'express';
 
 import { createBackendRouter } from '@dev/backend/backend-routes';
 import { DEV_SERVER_PORT } from '@dev/dev-server-port';
+import { createStationRouter } from '@dev/stations/station-routes';
 
 import { DEV_HOST } from './listen-host';
 import { createSampleRouter } from './sample-routes';
@@ -11,6 +12,7 @@ import { createSampleRouter } from './sample-routes';
 express()
   .use(cors({ exposedHeaders: '*' }))
   .use('/samples', createSampleRouter())
+  .use('/stations', createStationRouter())
   .use(createBackendRouter())
   .listen(DEV_SERVER_PORT, DEV_HOST, (error) => {
     if (error) throw error;

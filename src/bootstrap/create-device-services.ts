@@ -19,6 +19,7 @@ import { nativeAppLifecycle } from '@/services/lifecycle/native-app-lifecycle';
 import { consoleLogger } from '@/services/logging/logger';
 import { createNativeMediaSession } from '@/services/media-session/native-media-session';
 import { createNetInfoNetworkMonitor } from '@/services/network/netinfo-network-monitor';
+import { httpStreamProbe } from '@/services/radio/http-stream-probe';
 import { createNativeScheduler } from '@/services/scheduler/native-scheduler';
 import { timerScheduler } from '@/services/scheduler/timer-scheduler';
 import { createNativeSystemPlayer } from '@/services/system-player/native-system-player';
@@ -53,6 +54,7 @@ export function createDeviceServices(): AppServices {
     networkMonitor: createNetInfoNetworkMonitor(),
     singleFilePicker: expoSingleFilePicker,
     scheduler,
+    streamProbe: httpStreamProbe,
     systemPlayer: createNativeSystemPlayer(systemPlayerModule, consoleLogger),
   };
 }

@@ -1,20 +1,20 @@
-import type { Media } from '@/domain/media';
 import { PlaybackError } from '@/domain/playback/playback-error';
 import { getExactDurationSec } from '@/domain/playback/transition';
 import type { Track } from '@/domain/track';
 import type { AudioSource, SourceRequest } from '@/services/audio/audio-source';
-import type { Playable } from '@/services/audio/playable';
 import { openCloudStream } from '@/services/cloud/open-cloud-stream';
 import { openStoredTrack } from '@/services/playback/open-stored-track';
+import { createStationPlayable } from '@/services/radio/station-playable';
 import { createDevicePlayable } from '@/services/system-player/device-playable';
 import type { NetworkStore } from '@/stores/network/network-store';
+import type { PlayerDependencies } from '@/stores/player/player-dependencies';
 import type { StoreContext } from '@/stores/store-context';
 
 /** Returns the function that pairs each kind of media with the source that plays it. */
 export function createPlayableFactory(
   context: StoreContext,
   networkStore: NetworkStore,
-): (media: Media) => Playable {
+): PlayerDependencies['createPlayable'] {
   async function openTrack(track: Track, request: SourceRequest): Promise<AudioSource> {
     switch (track.source) {
       case 'local':
@@ -27,19 +27,8 @@ export function createPlayableFactory(
     }
   }
 
-  return (media) => {
-    if (media.kind === 'station') {
-      return {
-        openSource: (request) =>
-          context.audioSourceFactory.openSource(
-            { kind: 'stream', url: media.station.streamUrl },
-            request,
-          ),
-        durationSec: null,
-        gain: 1,
-        bypassesEqualizer: false,
-      };
-    }
+  return (media, options) => {
+    if (media.kind === 'station') return createStationPlayable(context, media.station, options);
     if (media.track.source === 'deviceLibrary') {
       return createDevicePlayable(context.systemPlayer, media.track);
     }

@@ -19,6 +19,7 @@ import { connectEqualizer } from './connect-equalizer';
 import { connectInterruptions } from './connect-interruptions';
 import { connectMediaSession } from './connect-media-session';
 import { connectPlayCounts } from './connect-play-counts';
+import { connectRadio } from './connect-radio';
 import { connectSharedFiles } from './connect-shared-files';
 import { connectSystemPlayer } from './connect-system-player';
 import { createStores } from './create-stores';
@@ -59,6 +60,7 @@ function connectStores(context: StoreContext, stores: AppStores): void {
   connectInterruptions(context, stores);
   connectMediaSession(context, stores);
   connectPlayCounts(stores);
+  connectRadio(context, stores);
   connectSharedFiles(context, stores);
   connectSystemPlayer(context, stores);
 }

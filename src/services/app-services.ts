@@ -12,6 +12,7 @@ import type { AppLifecycle } from './lifecycle/app-lifecycle';
 import type { Logger } from './logging/logger';
 import type { MediaSession } from './media-session/media-session';
 import type { NetworkMonitor } from './network/network-monitor';
+import type { StreamProbe } from './radio/stream-probe';
 import type { Scheduler } from './scheduler/scheduler';
 import type { SystemPlayer } from './system-player/system-player';
 
@@ -35,5 +36,6 @@ export interface AppServices extends BackendServices {
   networkMonitor: NetworkMonitor;
   scheduler: Scheduler;
   singleFilePicker: SingleFilePicker;
+  streamProbe: StreamProbe;
   systemPlayer: SystemPlayer;
 }

@@ -16,6 +16,7 @@ import { createFakeLocalization } from '@test/fakeLocalization';
 import { createFakeMediaSession } from '@test/fakeMediaSession';
 import { createFakeNetworkMonitor } from '@test/fakeNetworkMonitor';
 import { createFakeScheduler } from '@test/fakeScheduler';
+import { createFakeStreamProbe } from '@test/fakeStreamProbe';
 import { createFakeSystemPlayer } from '@test/fakeSystemPlayer';
 
 import { createTestBackend } from './create-test-backend';
@@ -52,6 +53,7 @@ export async function createTestServices(rootDirectory: string, startTimeMs?: nu
     networkMonitor: createFakeNetworkMonitor(),
     scheduler,
     singleFilePicker: createFakeSingleFilePicker(),
+    streamProbe: createFakeStreamProbe(),
     systemPlayer: createFakeSystemPlayer(audioSourceFactory),
   } satisfies AppServices;
   return { ...services, audioDriver };
