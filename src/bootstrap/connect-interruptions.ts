@@ -5,8 +5,8 @@ import type { StoreContext } from '@/stores/store-context';
 
 /** Pauses for a call, another app or a disconnected output, and resumes after a call. */
 export function connectInterruptions(
-  { appLifecycle, audioOutput, mediaSession }: StoreContext,
-  { playerStore }: AppStores,
+  { appLifecycle, audioOutput, mediaSession, scheduler }: StoreContext,
+  { alarmStore, playerStore, sleepStore }: AppStores,
 ): void {
   const { play, pause } = playerStore.getState();
   let isInterrupted = false;
@@ -20,9 +20,11 @@ export function connectInterruptions(
   }
 
   function handleEvent(event: MediaSessionEvent): void {
+    const { ringing, snoozeAlarm } = alarmStore.getState();
     switch (event.type) {
       case 'interruptionBegan':
         isInterrupted = true;
+        if (ringing) return snoozeAlarm();
         isResumePending ||= isPlaybackActive(playerStore.getState());
         return pause();
       case 'interruptionEnded': {
@@ -33,7 +35,8 @@ export function connectInterruptions(
       }
       case 'outputDisconnected':
         isResumePending = false;
-        return pause();
+        if (!ringing) pause();
+        return;
       // A voice assistant sends its command during its own interruption.
       case 'pause':
       case 'stop':
@@ -45,9 +48,16 @@ export function connectInterruptions(
   }
 
   mediaSession.subscribe(handleEvent);
+  sleepStore.subscribe((_state, { endsAt }) => {
+    const hasTimerEnded = endsAt !== null && endsAt <= scheduler.getCurrentTimeMs();
+    if (hasTimerEnded) isResumePending = false;
+  });
   // The system does not report the end of every interruption.
   playerStore.subscribe((state) => {
     if (isInterrupted && isPlaybackActive(state)) endInterruption();
+  });
+  alarmStore.subscribe(({ ringing }, previousState) => {
+    if (isInterrupted && ringing && !previousState.ringing) endInterruption();
   });
   appLifecycle.subscribeToForeground(() => {
     if (isInterrupted) audioOutput.restart();

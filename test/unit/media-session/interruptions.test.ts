@@ -108,3 +108,14 @@ test('a held output restarts in the foreground if the interruption never ends', 
 
   expect(app.services.audioDriver.isRunning).toBe(true);
 });
+
+test('playback stays paused if the sleep timer ended during the call', async () => {
+  const app = await startPlayback();
+  await app.sleepStore.getState().startTimer();
+  await emitEvents(app, CALL_START);
+
+  await advanceTime(app, 30 * 60_000);
+  await emitEvents(app, CALL_END);
+
+  expect(getAudibleTitles(app)).toEqual([]);
+});
