@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SelectionMenuButton } from '@/components/library/selection-menu-button';
+import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
+import { IconButton } from '@/components/ui/icon-button';
+import { isDeviceMedia } from '@/domain/device-library/device-item';
+import { createTrackInput } from '@/domain/queue/queue';
+import { formatCount } from '@/domain/text/format';
+import { useStores, useStoreState } from '@/hooks/use-app';
+import { GAPS, INSETS } from '@/styles/metrics';
+
+export const DEVICE_LIST_TITLE = 'Device Library';
+
+function ScanStatus(): ReactElement {
+  const scan = useStoreState('deviceLibraryStore', (state) => state.scan);
+  if (scan.status === 'failed') {
+    return (
+      <AppText role="alert" variant="subtitle" color="errorText">
+        Couldn’t check for changes
+      </AppText>
+    );
+  }
+  return (
+    <AppText variant="subtitle" color="secondaryText" isTabular>
+      {scan.status === 'readingTags' ? `Reading song details · ${scan.percent}%` : 'On this phone'}
+    </AppText>
+  );
+}
+
+interface DeviceListHeaderProps {
+  trackIds: string[];
+  onRetry(): void;
+}
+
+/** Stays above the list, so that the equalizer badge is visible wherever a song was tapped. */
+export function DeviceListHeader({ trackIds, onRetry }: DeviceListHeaderProps): ReactElement {
+  const { shufflePlayQueue } = useStores().playerStore.getState();
+  const isDeviceTrack = useStoreState('playerStore', (state) => isDeviceMedia(state.currentMedia));
+  const hasFailed = useStoreState('deviceLibraryStore', (state) => state.scan.status === 'failed');
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <View style={styles.title}>
+          <AppText role="heading" variant="heading">
+            {formatCount(trackIds.length, 'song')}
+          </AppText>
+          {isDeviceTrack && (
+            <Badge tone="accent" icon="information-circle" label="EQ not available" />
+          )}
+        </View>
+        <ScanStatus />
+      </View>
+      {hasFailed && <IconButton icon="refresh" label="Retry" onPress={onRetry} />}
+      <IconButton
+        variant="filled"
+        icon="shuffle"
+        label={`Shuffle ${DEVICE_LIST_TITLE}`}
+        onPress={() => void shufflePlayQueue(createTrackInput(trackIds, DEVICE_LIST_TITLE))}
+      />
+      <SelectionMenuButton title={DEVICE_LIST_TITLE} trackIds={trackIds} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: INSETS.screen,
+    paddingRight: INSETS.highlight,
+    paddingVertical: 6,
+  },
+  text: { flex: 1 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAPS.chip },
+});
