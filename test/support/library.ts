@@ -1,13 +1,17 @@
-import { ALL_SONGS, type CollectionReference } from '@/domain/library/collection';
+import { ALL_SONGS, type CollectionReference, type SegmentKind } from '@/domain/library/collection';
+import type { CollectionOrder } from '@/domain/library/sort-orders';
 import type { Track } from '@/domain/track';
-import { selectCollectionTrackIds } from '@/services/library/collection-repository';
+import {
+  selectCollections,
+  selectCollectionTrackIds,
+} from '@/services/library/collection-repository';
 import { insertTracks } from '@/services/library/library-writer';
 import { selectTracks } from '@/services/library/track-repository';
 import { invalidateLibraryQueries } from '@/stores/library/library-queries';
 import type { FakeAudio } from '@test/fakeAudioSourceFactory';
 
 import { createTrack } from './create-track';
-import type { TestApp } from './test-app';
+import { launchTestApp, type TestApp } from './test-app';
 
 /** A title, or the fields that differ from createTrack's. `audio` is what the file really holds. */
 export type TrackSeed = string | (Partial<Track> & { audio?: Partial<FakeAudio> });
@@ -43,4 +47,19 @@ export async function selectLibraryTracks(
 ) {
   const trackIds = await selectCollectionTrackIds(services.database, collection);
   return (await selectTracks(services.database, trackIds)) as Track[];
+}
+
+export async function readCollectionTitles(
+  { services }: TestApp,
+  kind: SegmentKind,
+  order?: CollectionOrder,
+) {
+  const collections = await selectCollections(services.database, kind, order);
+  return collections.map(({ title }) => title);
+}
+
+export async function launchWithTracks(seeds: TrackSeed[]) {
+  const app = await launchTestApp();
+  await seedTracks(app, seeds);
+  return app;
 }

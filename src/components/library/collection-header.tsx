@@ -14,19 +14,22 @@ import { ARTWORK_THEME } from '@/styles/colors';
 import { COLLECTION_HEADER_SCRIM, TILE_GRADIENTS } from '@/styles/gradients';
 import { COMPACT_FONT_SCALE, GAPS, INSETS } from '@/styles/metrics';
 
-export const HEADER_SCREEN_FRACTION = 0.475;
-
+const TITLE_SCREEN_FRACTION = 0.295;
+const FALLBACK_ICON_FRACTION = 0.4;
+const MAX_LARGE_TITLE_LENGTH = 20;
 const LIST_CORNER_RADIUS = 24;
-const FALLBACK_ICON_FRACTION = 0.27;
 
-interface CollectionHeaderProps {
-  list: TitledListReference;
-  subtitle?: string;
-  details: string;
+interface BackdropProps {
   artworkPaths: string[];
   /** Drawn on `fallbackGradient` if there is no artwork. */
   fallbackIcon: IconName;
   fallbackGradient?: keyof typeof TILE_GRADIENTS;
+}
+
+interface CollectionHeaderProps extends BackdropProps {
+  list: TitledListReference;
+  subtitle?: string;
+  details: string;
   isEmpty?: boolean;
 }
 
@@ -59,45 +62,57 @@ function PlayButtons({
   );
 }
 
+/** Returns the distance from the top of the header to its title. */
+export function useTitleOffset(): number {
+  return useWindowDimensions().height * TITLE_SCREEN_FRACTION;
+}
+
+function Backdrop({
+  artworkPaths,
+  fallbackIcon,
+  fallbackGradient = 'orange',
+}: BackdropProps): ReactElement {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const iconSize = Math.round(useTitleOffset() * FALLBACK_ICON_FRACTION);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      {artworkPaths.length > 0 ? (
+        <Cover artworkPaths={artworkPaths} size={width} radius={0} />
+      ) : (
+        <LinearGradient
+          colors={TILE_GRADIENTS[fallbackGradient]}
+          style={[styles.fallback, { paddingTop: iconSize }]}
+        >
+          <Icon name={fallbackIcon} size={iconSize} color="secondaryText" />
+        </LinearGradient>
+      )}
+      <LinearGradient {...COLLECTION_HEADER_SCRIM} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
 /** The cover, title, Play and Shuffle above a list of tracks. */
 export function CollectionHeader({
   list,
   subtitle = '',
   details,
-  artworkPaths,
-  fallbackIcon,
-  fallbackGradient = 'orange',
   isEmpty,
+  ...backdropProps
 }: CollectionHeaderProps): ReactElement {
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const minHeight = height * HEADER_SCREEN_FRACTION;
+  const paddingTop = useTitleOffset();
   return (
-    <View style={[styles.header, { minHeight }]}>
+    <View style={[styles.header, { paddingTop }]}>
       <ThemeContext value={ARTWORK_THEME}>
-        <LinearGradient
-          colors={TILE_GRADIENTS[fallbackGradient]}
-          style={[StyleSheet.absoluteFill, styles.cover]}
-        >
-          {artworkPaths.length > 0 ? (
-            <Cover artworkPaths={artworkPaths} size={width} radius={0} />
-          ) : (
-            <View style={styles.fallbackIcon}>
-              <Icon
-                name={fallbackIcon}
-                size={minHeight * FALLBACK_ICON_FRACTION}
-                color="secondaryText"
-              />
-            </View>
-          )}
-        </LinearGradient>
-        <LinearGradient {...COLLECTION_HEADER_SCRIM} style={StyleSheet.absoluteFill} />
+        <Backdrop {...backdropProps} />
         <View style={styles.content}>
           <AppText
             role="heading"
-            variant="largeTitle"
-            numberOfLines={2}
+            variant={list.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle'}
+            numberOfLines={3}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.title}
           >
             {list.title}
           </AppText>
@@ -120,9 +135,11 @@ export function CollectionHeader({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  header: { justifyContent: 'flex-end', overflow: 'hidden', paddingTop: 120 },
-  cover: { alignItems: 'center' },
-  fallbackIcon: { flex: 1, justifyContent: 'center', paddingBottom: 110 },
+  header: { overflow: 'hidden' },
+  backdrop: { backgroundColor: colors.screenBackground },
+  fallback: { flex: 1, alignItems: 'center' },
+  // The first line of a long title lies above the darkest part of the scrim.
+  title: { textShadowColor: ARTWORK_THEME.colors.scrim, textShadowRadius: 12 },
   content: { paddingHorizontal: INSETS.screen, paddingBottom: 14 },
   details: {
     flexDirection: 'row',

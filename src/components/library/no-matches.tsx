@@ -8,7 +8,7 @@ export function NoMatches(): ReactElement {
       graphic="search"
       tone="neutral"
       title="No matches"
-      message="Check the spelling, or try fewer words."
+      message="Try another spelling or fewer words."
     />
   );
 }

@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { type ScrollViewProps, useWindowDimensions } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
 import { type ScrollHandlerProcessed, useAnimatedScrollHandler } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { HEADER_SCREEN_FRACTION } from './collection-header';
+import { useTitleOffset } from './collection-header';
 import { useTitleBarHeight } from './title-bar';
 
-// Distances from the bottom of the header.
-const TITLE_BOTTOM_OFFSET = 156;
-const BUTTON_BOTTOM_OFFSET = 28;
+const TITLE_AND_BUTTONS_HEIGHT = 122;
 
 /** How much of CollectionHeader has scrolled under the title bar. */
 type HiddenPart = 'none' | 'title' | 'all';
@@ -20,18 +18,13 @@ interface HeaderScroll {
   handleAnimatedScroll: ScrollHandlerProcessed;
 }
 
-function getHiddenPart(visibleHeight: number): HiddenPart {
-  if (visibleHeight > TITLE_BOTTOM_OFFSET) return 'none';
-  return visibleHeight > BUTTON_BOTTOM_OFFSET ? 'title' : 'all';
-}
-
 export function useHeaderScroll(): HeaderScroll {
   const [hiddenPart, setHiddenPart] = useState<HiddenPart>('none');
-  const headerHeight = useWindowDimensions().height * HEADER_SCREEN_FRACTION;
-  const titleBarHeight = useTitleBarHeight();
+  const titleScrollY = useTitleOffset() - useTitleBarHeight();
 
-  function handleOffset(offsetY: number): void {
-    setHiddenPart(getHiddenPart(headerHeight - titleBarHeight - offsetY));
+  function handleOffset(scrollY: number): void {
+    if (scrollY <= titleScrollY) setHiddenPart('none');
+    else setHiddenPart(scrollY < titleScrollY + TITLE_AND_BUTTONS_HEIGHT ? 'title' : 'all');
   }
 
   return {

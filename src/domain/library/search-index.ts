@@ -16,6 +16,11 @@ export interface SearchIndex {
   lineEndOffsets: number[];
 }
 
+/** Returns `text` as one folded line. Quotes become straight, because iOS types curly ones. */
+export function foldSearchText(text: string): string {
+  return foldText(text).replace(/\s/g, ' ').replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+}
+
 export function createSearchIndex(ids: string[], text: string): SearchIndex {
   let offset = 0;
   const lineEndOffsets = ids.map(() => {
@@ -27,7 +32,7 @@ export function createSearchIndex(ids: string[], text: string): SearchIndex {
 
 /** Returns the folded words of `searchText`, longest first: that word matches the fewest lines. */
 function getSearchWords(searchText: string): string[] {
-  return sortBy(uniq(compact(foldText(searchText).split(/\s+/))), (word) => -word.length);
+  return sortBy(uniq(compact(foldSearchText(searchText).split(' '))), (word) => -word.length);
 }
 
 /** Returns the ids, in index order, whose line contains every word of `searchText`. */
@@ -50,6 +55,6 @@ export function findMatchingIds(index: SearchIndex, searchText: string): string[
 
 /** Applies the rule of findMatchingIds to one name, for a list that is too short to index. */
 export function matchesSearch(name: string, searchText: string): boolean {
-  const foldedName = foldText(name);
+  const foldedName = foldSearchText(name);
   return getSearchWords(searchText).every((word) => foldedName.includes(word));
 }

@@ -1,8 +1,9 @@
-import { foldText, getIdentityKey, getSortKey } from '@/domain/text/normalize';
+import { getIdentityKey, getSortKey } from '@/domain/text/normalize';
 import type { Track } from '@/domain/track';
 
 import { type Album, getPrimaryArtist } from './albums';
 import { ALL_SONGS, type CollectionIdentity, IMPORTED_FOLDER } from './collection';
+import { foldSearchText } from './search-index';
 
 // Both sort before every character of a name, so that a shorter name sorts first. Their own order
 // puts a folder's subfolders before its files.
@@ -31,15 +32,19 @@ function getFolderSortKey(track: Track): string {
 }
 
 export function getTrackIndex(track: Track): TrackIndex {
+  const artistId = getIdentityKey(getPrimaryArtist(track));
+  const albumKey = getIdentityKey(track.album);
   return {
-    artistId: getIdentityKey(getPrimaryArtist(track)),
+    artistId,
     genreId: getIdentityKey(track.genre),
-    albumKey: getIdentityKey(track.album),
+    albumKey,
     titleSortKey: getSortKey(track.title),
-    artistSortKey: getSortKey(getPrimaryArtist(track)),
-    albumSortKey: getSortKey(track.album),
+    artistSortKey: getSortKey(artistId),
+    albumSortKey: getSortKey(albumKey),
     folderSortKey: getFolderSortKey(track),
-    searchText: foldText([track.title, track.artist, track.album, track.albumArtist].join(' ')),
+    searchText: foldSearchText(
+      [track.title, track.artist, track.album, track.albumArtist].join(' '),
+    ),
   };
 }
 

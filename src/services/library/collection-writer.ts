@@ -6,7 +6,8 @@ import type {
   CollectionKind,
   CollectionReference,
 } from '@/domain/library/collection';
-import { foldText, getSortKey } from '@/domain/text/normalize';
+import { foldSearchText } from '@/domain/library/search-index';
+import { getSortKey } from '@/domain/text/normalize';
 import type { SqlExecutor } from '@/services/database/database';
 import { insertRows, JSON_VALUES } from '@/services/database/json-sql';
 
@@ -20,7 +21,7 @@ export function insertCollections(
   const rows = uniqBy(collections, ({ kind, id }) => `${kind}/${id}`).map((collection) => ({
     ...collection,
     sortKey: getSortKey(`${collection.title}\u0001${collection.subtitle}`),
-    searchText: foldText(`${collection.title} ${collection.subtitle}`),
+    searchText: foldSearchText(`${collection.title} ${collection.subtitle}`),
   }));
   return insertRows(transaction, 'collections', rows, 'IGNORE');
 }

@@ -18,7 +18,7 @@ export async function selectSearchIndex(
     executor,
     `SELECT json_object(
        'ids', json_group_array(id),
-       'text', group_concat(replace(searchText, char(10), ' ') || char(10), '')
+       'text', group_concat(searchText || char(10), '')
      ) AS json
      FROM (SELECT id, searchText FROM ${SEARCHED_ROWS[scope]})`,
   );
