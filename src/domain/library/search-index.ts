@@ -41,13 +41,18 @@ export function findMatchingIds(index: SearchIndex, searchText: string): string[
   const [longestWord, ...otherWords] = getSearchWords(searchText);
   if (longestWord === undefined) return ids;
 
+  function hasOtherWords(lineIndex: number): boolean {
+    const line = text.slice(lineEndOffsets[lineIndex - 1], lineEndOffsets[lineIndex]);
+    return otherWords.every((word) => line.includes(word));
+  }
+
+  const isSingleWord = otherWords.length === 0;
   const matchingIds: string[] = [];
   let lineIndex = 0;
   let matchOffset = text.indexOf(longestWord);
   while (matchOffset !== -1) {
     while (lineEndOffsets[lineIndex]! <= matchOffset) lineIndex++;
-    const line = text.slice(lineEndOffsets[lineIndex - 1], lineEndOffsets[lineIndex]);
-    if (otherWords.every((word) => line.includes(word))) matchingIds.push(ids[lineIndex]!);
+    if (isSingleWord || hasOtherWords(lineIndex)) matchingIds.push(ids[lineIndex]!);
     matchOffset = text.indexOf(longestWord, lineEndOffsets[lineIndex]);
   }
   return matchingIds;
