@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 
 import { CloudSegment } from '@/components/cloud/cloud-segment';
+import { UploadButton } from '@/components/cloud/upload-button';
+import { DeviceLibrarySegment } from '@/components/device-library/device-library-segment';
 import { ImportButton } from '@/components/import/import-button';
 import { ChipGroup, type ChoiceOption } from '@/components/ui/chip-group';
 import { IconButton } from '@/components/ui/icon-button';
@@ -15,13 +17,14 @@ import { LocalSegment } from './local-segment';
 import { SearchResults } from './search-results';
 import { VideoSegment } from './video-segment';
 
-type Segment = SegmentKind | 'cloud' | 'video';
+type Segment = SegmentKind | 'device' | 'cloud' | 'video';
 
 const SEGMENTS: ChoiceOption<Segment>[] = [
   { value: 'folder', label: 'Folders' },
   { value: 'artist', label: 'Artists' },
   { value: 'album', label: 'Albums' },
   { value: 'genre', label: 'Genres' },
+  { value: 'device', label: 'Device Library' },
   { value: 'cloud', label: 'Cloud' },
   { value: 'video', label: 'Video' },
 ];
@@ -40,7 +43,8 @@ const SegmentContent = memo(function SegmentContent({
   searchText,
   onSelectSegment,
 }: SegmentContentProps): ReactElement {
-  if (segment === 'cloud') return <CloudSegment />;
+  if (segment === 'device') return <DeviceLibrarySegment searchText={searchText} />;
+  if (segment === 'cloud') return <CloudSegment searchText={searchText} />;
   if (searchText !== '') return <SearchResults searchText={searchText} />;
   if (segment === 'video') return <VideoSegment onBrowse={() => onSelectSegment('folder')} />;
   return <LocalSegment kind={segment} onConnectCloud={() => onSelectSegment('cloud')} />;
@@ -50,7 +54,7 @@ export function LibraryScreen(): ReactElement {
   const [segment, setSegment] = useState<Segment>('folder');
   const [typedText, setTypedText] = useState('');
   const hasMusic = Boolean(useQuery(useStores().libraryQueries.getCollection(ALL_SONGS)).data);
-  const hasOwnTracks = segment === 'cloud';
+  const hasOwnTracks = segment === 'device' || segment === 'cloud';
   const isSearchable = hasMusic || hasOwnTracks || typedText !== '';
   const searchText = useDeferredValue(typedText.trim());
   const isSortable = hasMusic && !hasOwnTracks && segment !== 'video' && searchText === '';
@@ -75,7 +79,7 @@ export function LibraryScreen(): ReactElement {
               }
             />
           )}
-          <ImportButton />
+          {segment === 'cloud' ? <UploadButton /> : <ImportButton />}
         </>
       }
     >

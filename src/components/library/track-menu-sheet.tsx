@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 
+import { CloudMenuItems } from '@/components/cloud/cloud-menu-items';
 import { AppText } from '@/components/ui/app-text';
 import { MenuItem } from '@/components/ui/menu-item';
 import { Sheet, SheetScrollView } from '@/components/ui/sheet';
@@ -70,6 +71,7 @@ function TrackMenu({ track, playlistId }: { track: Track; playlistId?: string })
             onPress={() => closeSheetAndRun(() => removeTrack(playlistId, track.id))}
           />
         )}
+        <CloudMenuItems track={track} />
         {(track.source === 'local' || isVideo) && (
           <MenuItem
             icon="trash"

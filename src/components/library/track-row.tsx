@@ -8,6 +8,7 @@ import { DragHandle } from '@/components/ui/editable-list';
 import { ListRow } from '@/components/ui/list-row';
 import { PlayingIndicator } from '@/components/ui/playing-indicator';
 import { SkeletonRow } from '@/components/ui/skeleton-rows';
+import { isStreamOnly } from '@/domain/cloud/cloud-file';
 import { getCurrentItem } from '@/domain/queue/queue';
 import { formatPlaybackTime } from '@/domain/text/format';
 import { getArtistLabel, getAvailability, type Track } from '@/domain/track';
@@ -40,7 +41,7 @@ export function AvailabilityBadge({ track }: { track: Track }): ReactElement | n
 
 /** True for a cloud track that would have to stream while there is no connection. */
 function useIsOffline(track: Track | null): boolean {
-  const needsConnection = track?.source === 'cloud' && !track.downloaded;
+  const needsConnection = track !== null && isStreamOnly(track);
   return useStoreState('networkStore', (state) => needsConnection && !state.isOnline);
 }
 
