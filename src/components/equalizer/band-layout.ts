@@ -9,6 +9,9 @@ export const AXIS_INSET = (AXIS_WIDTH - COLUMN_WIDTH * BAND_FREQUENCIES_HZ.lengt
 export const SLIDER_HEIGHT = 226;
 export const SLIDER_POINTS_PER_DB = 80 / MAX_GAIN_DB;
 
+/** The limit on text scaling where ten sliders or two knobs share the screen's width. */
+export const DENSE_FONT_SCALE = 1.1;
+
 const SLIDER_ZERO_Y = 112;
 const REFERENCE_FREQUENCY_HZ = 1000;
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Sheet, SheetScrollView } from '@/components/ui/sheet';
@@ -12,7 +12,7 @@ import { useStores, useStoreState } from '@/hooks/use-app';
 import { useTheme } from '@/hooks/use-theme';
 import { ThemeContext } from '@/providers/theme-context';
 import { getMutedTheme } from '@/styles/equalizer-colors';
-import { GAPS, INSETS } from '@/styles/metrics';
+import { COMPACT_FONT_SCALE, GAPS, INSETS } from '@/styles/metrics';
 
 import { BandCard } from './band-card';
 import { BypassNote } from './bypass-note';
@@ -35,55 +35,67 @@ function ResetButton({ isDisabled }: { isDisabled: boolean }): ReactElement {
   );
 }
 
-export function EqualizerScreen(): ReactElement {
-  const theme = useTheme();
-  const { setEnabled, commitGains } = useStores().equalizerStore.getState();
-  const isOn = useStoreState('equalizerStore', (state) => state.enabled);
-  const bypassingMedia = useStoreState('playerStore', ({ currentMedia }) =>
-    currentMedia && bypassesEffects(currentMedia) ? currentMedia : null,
+function EnabledSwitch({ isOn }: { isOn: boolean }): ReactElement {
+  const { setEnabled } = useStores().equalizerStore.getState();
+  return (
+    <Card>
+      <SwitchRow
+        title={isOn ? 'Equalizer on' : 'Equalizer off'}
+        subtitle="For your files, cloud and radio"
+        isOn={isOn}
+        onChange={setEnabled}
+      />
+    </Card>
   );
-  const isDisabled = bypassingMedia !== null;
+}
+
+function GainControls({ isDisabled }: { isDisabled: boolean }): ReactElement {
+  const { commitGains } = useStores().equalizerStore.getState();
 
   // A drag that is in progress when the sheet closes receives no end event.
   useEffect(() => commitGains, [commitGains]);
 
   return (
-    <Sheet title="Equalizer" isFullHeight headerAction={<ResetButton isDisabled={isDisabled} />}>
+    <View style={[styles.controls, isDisabled && styles.disabled]}>
+      <BandCard isDisabled={isDisabled} />
+      <View style={styles.knobs}>
+        <GainKnob
+          shelfId="bass"
+          label="Bass"
+          frequencyHz={BASS_FREQUENCY_HZ}
+          isDisabled={isDisabled}
+        />
+        <GainKnob
+          shelfId="treble"
+          label="Treble"
+          frequencyHz={TREBLE_FREQUENCY_HZ}
+          isDisabled={isDisabled}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function EqualizerScreen(): ReactElement {
+  const theme = useTheme();
+  const isOn = useStoreState('equalizerStore', (state) => state.enabled);
+  const bypassingMedia = useStoreState('playerStore', ({ currentMedia }) =>
+    currentMedia && bypassesEffects(currentMedia) ? currentMedia : null,
+  );
+  const isDisabled = bypassingMedia !== null;
+  const hasHeaderSpace = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE;
+  const resetButton = <ResetButton isDisabled={isDisabled} />;
+  return (
+    <Sheet title="Equalizer" isFullHeight headerAction={hasHeaderSpace && resetButton}>
       <SheetScrollView hasInsets={false}>
         <View style={styles.status}>
-          {isDisabled ? (
-            <BypassNote media={bypassingMedia} />
-          ) : (
-            <Card>
-              <SwitchRow
-                title={isOn ? 'Equalizer on' : 'Equalizer off'}
-                subtitle="For your files, cloud and radio"
-                isOn={isOn}
-                onChange={setEnabled}
-              />
-            </Card>
-          )}
+          {isDisabled ? <BypassNote media={bypassingMedia} /> : <EnabledSwitch isOn={isOn} />}
         </View>
         <ThemeContext value={isOn && !isDisabled ? theme : getMutedTheme(theme)}>
-          <View style={[styles.controls, isDisabled && styles.disabled]}>
-            <BandCard isDisabled={isDisabled} />
-            <View style={styles.knobs}>
-              <GainKnob
-                shelfId="bass"
-                label="Bass"
-                frequencyHz={BASS_FREQUENCY_HZ}
-                isDisabled={isDisabled}
-              />
-              <GainKnob
-                shelfId="treble"
-                label="Treble"
-                frequencyHz={TREBLE_FREQUENCY_HZ}
-                isDisabled={isDisabled}
-              />
-            </View>
-          </View>
+          <GainControls isDisabled={isDisabled} />
           <PresetChips isDisabled={isDisabled} />
         </ThemeContext>
+        {!hasHeaderSpace && resetButton}
       </SheetScrollView>
     </Sheet>
   );

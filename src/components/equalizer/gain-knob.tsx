@@ -6,9 +6,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { formatDecibels, formatFrequency, formatGain } from '@/domain/equalizer/format';
 import { MAX_GAIN_DB, type ShelfId } from '@/domain/equalizer/gains';
-import { COMPACT_FONT_SCALE, INSETS } from '@/styles/metrics';
+import { INSETS } from '@/styles/metrics';
 
-import { SLIDER_POINTS_PER_DB } from './band-layout';
+import { DENSE_FONT_SCALE, SLIDER_POINTS_PER_DB } from './band-layout';
 import {
   KNOB_CAP_RADIUS,
   KNOB_CENTER,
@@ -43,24 +43,21 @@ export function GainKnob({ shelfId, label, frequencyHz, isDisabled }: GainKnobPr
     geometry: KNOB_GEOMETRY,
     isDisabled,
   });
+  const scaleLabels = [
+    formatGain(-MAX_GAIN_DB),
+    formatFrequency(frequencyHz),
+    formatGain(MAX_GAIN_DB),
+  ];
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.header}>
-        <AppText
-          variant="label"
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.title}
-        >
-          {label}{' '}
-          <AppText variant="micro" color="tertiaryText">
-            {formatFrequency(frequencyHz)}
-          </AppText>
+        <AppText variant="label" maxFontSizeMultiplier={DENSE_FONT_SCALE}>
+          {label}
         </AppText>
         <AppText
           variant="label"
           color={gainDb === 0 ? 'secondaryText' : 'accentText'}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          maxFontSizeMultiplier={DENSE_FONT_SCALE}
         >
           {formatDecibels(gainDb)}
         </AppText>
@@ -68,15 +65,15 @@ export function GainKnob({ shelfId, label, frequencyHz, isDisabled }: GainKnobPr
       <GestureDetector gesture={gesture}>
         <View {...accessibilityProps} style={styles.knob}>
           <KnobFace gainDb={gainDb} />
-          <View style={styles.limits}>
-            {[-MAX_GAIN_DB, MAX_GAIN_DB].map((limitDb) => (
+          <View style={styles.scaleLabels}>
+            {scaleLabels.map((text) => (
               <AppText
-                key={limitDb}
+                key={text}
                 variant="micro"
                 color="tertiaryText"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                maxFontSizeMultiplier={DENSE_FONT_SCALE}
               >
-                {formatGain(limitDb)}
+                {text}
               </AppText>
             ))}
           </View>
@@ -87,11 +84,10 @@ export function GainKnob({ shelfId, label, frequencyHz, isDisabled }: GainKnobPr
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, paddingTop: 11, paddingBottom: 3 },
-  header: { flexDirection: 'row', alignItems: 'baseline', paddingHorizontal: INSETS.bar },
-  title: { flex: 1 },
+  card: { flex: 1, paddingTop: 11, paddingBottom: 4 },
+  header: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: INSETS.bar },
   knob: { ...KNOB_SIZE, alignSelf: 'center', marginTop: 2 },
-  limits: {
+  scaleLabels: {
     position: 'absolute',
     left: 3,
     right: 3,

@@ -9,12 +9,10 @@ import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { getEqualizerColors } from '@/styles/equalizer-colors';
 import { RADII } from '@/styles/metrics';
 
-import { getSliderY, SLIDER_HEIGHT, SLIDER_POINTS_PER_DB } from './band-layout';
+import { DENSE_FONT_SCALE, getSliderY, SLIDER_HEIGHT, SLIDER_POINTS_PER_DB } from './band-layout';
 import { type GainGeometry, useGainControl } from './use-gain-control';
 
 const THUMB_HEIGHT = 16;
-/** Ten labels share the card's width, so they have almost no room to grow. */
-const LABEL_FONT_SCALE = 1.1;
 
 const SLIDER_GEOMETRY: GainGeometry = {
   getTravelDb: ({ y }) => -y / SLIDER_POINTS_PER_DB,
@@ -55,7 +53,7 @@ export function GainSlider({ bandIndex, frequencyHz, isDisabled }: GainSliderPro
         <AppText
           variant={Number.isInteger(gainDb) ? 'caption' : 'micro'}
           color={gainDb === 0 ? 'secondaryText' : 'accentText'}
-          maxFontSizeMultiplier={LABEL_FONT_SCALE}
+          maxFontSizeMultiplier={DENSE_FONT_SCALE}
           style={styles.gainLabel}
         >
           {formatGain(gainDb)}
@@ -65,7 +63,7 @@ export function GainSlider({ bandIndex, frequencyHz, isDisabled }: GainSliderPro
         <View style={[styles.thumb, thumbStyle]}>
           <View style={[styles.thumbMark, { backgroundColor: thumbMark }]} />
         </View>
-        <AppText variant="micro" color="secondaryText" maxFontSizeMultiplier={LABEL_FONT_SCALE}>
+        <AppText variant="micro" color="secondaryText" maxFontSizeMultiplier={DENSE_FONT_SCALE}>
           {formatShortFrequency(frequencyHz)}
         </AppText>
       </View>

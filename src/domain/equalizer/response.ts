@@ -1,5 +1,5 @@
 import { BAND_FREQUENCIES_HZ, BAND_Q, BASS_FREQUENCY_HZ, TREBLE_FREQUENCY_HZ } from './filters';
-import { type EqGains, getFilterGainDb } from './gains';
+import { type EqGains, type FilterId, getFilterGainDb } from './gains';
 
 // A BiquadFilterNode is the bilinear transform of an analogue filter from the Audio EQ Cookbook, so
 // its magnitude equals that filter's magnitude at the warped frequency. Below, `amplitude` is the
@@ -18,6 +18,22 @@ function getHighShelfPowerGain(amplitude: number, ratio: number): number {
   return getLowShelfPowerGain(amplitude, 1 / ratio);
 }
 
+interface Filter {
+  id: FilterId;
+  frequencyHz: number;
+  getPowerGain(amplitude: number, ratio: number): number;
+}
+
+const FILTERS: Filter[] = [
+  { id: 'bass', frequencyHz: BASS_FREQUENCY_HZ, getPowerGain: getLowShelfPowerGain },
+  { id: 'treble', frequencyHz: TREBLE_FREQUENCY_HZ, getPowerGain: getHighShelfPowerGain },
+  ...BAND_FREQUENCIES_HZ.map((frequencyHz, bandIndex) => ({
+    id: bandIndex,
+    frequencyHz,
+    getPowerGain: getPeakingPowerGain,
+  })),
+];
+
 /**
  * Returns the combined gain of the twelve filters, before attenuation, at each of `frequenciesHz`.
  * Each frequency must be above 0 and at most `sampleRate / 2`.
@@ -31,24 +47,16 @@ export function getResponseDb(
     return Math.tan((Math.PI * frequencyHz) / sampleRate);
   }
 
-  const filters = [
-    { getPowerGain: getLowShelfPowerGain, frequencyHz: BASS_FREQUENCY_HZ, gainDb: gains.bass },
-    { getPowerGain: getHighShelfPowerGain, frequencyHz: TREBLE_FREQUENCY_HZ, gainDb: gains.treble },
-    ...BAND_FREQUENCIES_HZ.map((frequencyHz, bandIndex) => ({
-      getPowerGain: getPeakingPowerGain,
-      frequencyHz,
-      gainDb: getFilterGainDb(gains, bandIndex),
-    })),
-  ].map(({ getPowerGain, frequencyHz, gainDb }) => ({
+  const activeFilters = FILTERS.map(({ id, frequencyHz, getPowerGain }) => ({
     getPowerGain,
-    amplitude: 10 ** (gainDb / 40),
+    amplitude: 10 ** (getFilterGainDb(gains, id) / 40),
     warpedFilterFrequency: warpFrequency(frequencyHz),
-  }));
+  })).filter(({ amplitude }) => amplitude !== 1);
 
   return frequenciesHz.map((frequencyHz) => {
     const warpedFrequency = warpFrequency(frequencyHz);
     let powerGain = 1;
-    for (const { getPowerGain, amplitude, warpedFilterFrequency } of filters) {
+    for (const { getPowerGain, amplitude, warpedFilterFrequency } of activeFilters) {
       powerGain *= getPowerGain(amplitude, warpedFrequency / warpedFilterFrequency);
     }
     return 10 * Math.log10(powerGain);

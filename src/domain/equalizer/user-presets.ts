@@ -47,7 +47,7 @@ function isNameTaken(name: string, otherPresets: readonly UserPreset[]): boolean
 }
 
 /** Returns a message for the user, or null if a preset may have `name` beside `otherPresets`. */
-export function validatePresetName(
+export function getPresetNameError(
   name: string,
   otherPresets: readonly UserPreset[],
 ): string | null {

@@ -7,7 +7,7 @@ import {
   createUniquePresetName,
   MAX_USER_PRESET_COUNT,
   type UserPreset,
-  validatePresetName,
+  getPresetNameError,
 } from '@/domain/equalizer/user-presets';
 import { cleanText } from '@/domain/text/normalize';
 import { TextFileError } from '@/domain/text/text-file-error';
@@ -65,7 +65,7 @@ export function createPresetActions(
     savePreset(name) {
       if (isPresetLimitReached()) return PRESET_LIMIT_MESSAGE;
       const { activePresetId, customGains, userPresets } = getState();
-      const errorMessage = validatePresetName(name, userPresets);
+      const errorMessage = getPresetNameError(name, userPresets);
       if (errorMessage) return errorMessage;
       setState({
         activePresetId: addPreset(cleanText(name), getState()).id,
@@ -77,7 +77,7 @@ export function createPresetActions(
     renamePreset(presetId, name) {
       const { userPresets } = getState();
       const otherPresets = userPresets.filter(({ id }) => id !== presetId);
-      const errorMessage = validatePresetName(name, otherPresets);
+      const errorMessage = getPresetNameError(name, otherPresets);
       if (errorMessage) return errorMessage;
       setState({
         userPresets: userPresets.map((preset) =>
