@@ -2,13 +2,13 @@ import { runCleanup } from '@functions/cleanup';
 import { HOUR_MS, MINUTE_MS } from '@functions/durations';
 import { handleCreateUpload } from '@functions/files/create-upload';
 import { handleDeleteCloudFile } from '@functions/files/delete-cloud-file';
-import { putBytes } from '@test/support/object-content';
 
 import { callFunctionOrThrow } from './support/emulators';
 import { getContext, hasObject, toCaller } from './support/server-context';
 import {
   createMetadata,
   getUsage,
+  putBytes,
   reserveUpload,
   transferFile,
   uploadFile,

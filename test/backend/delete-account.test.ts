@@ -1,11 +1,10 @@
 import { handleDeleteAccount } from '@functions/accounts/delete-account';
 import { runCleanup } from '@functions/cleanup';
 import { HOUR_MS, MINUTE_MS } from '@functions/durations';
-import { putBytes } from '@test/support/object-content';
 
 import { callFunction, callFunctionOrThrow, createReceipt } from './support/emulators';
 import { getContext, hasObject, seedFileRecords, toCaller } from './support/server-context';
-import { uploadFile } from './support/uploads';
+import { putBytes, uploadFile } from './support/uploads';
 import { callAuthApi, createUser } from './support/users';
 
 let user;
@@ -64,6 +63,16 @@ test('the cleanup deletes a library that is too large for one request', async ()
   expect(await listUserCollections()).toEqual(['files']);
 
   await runCleanup(getContext(15 * MINUTE_MS));
+
+  expect(await listUserCollections()).toEqual([]);
+});
+
+test('the cleanup deletes a favourite that another phone writes within the hour', async () => {
+  await callFunctionOrThrow(user, 'deleteAccount');
+  await runCleanup(getContext(55 * MINUTE_MS));
+  await getUserDocument().collection('favouriteStations').add({ name: 'Harbour Jazz' });
+
+  await runCleanup(getContext(70 * MINUTE_MS));
 
   expect(await listUserCollections()).toEqual([]);
 });

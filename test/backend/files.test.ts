@@ -1,10 +1,15 @@
 import { randomBytes } from 'node:crypto';
 
-import { describeContent, putBytes } from '@test/support/object-content';
-
 import { adminAuth, callFunction, callFunctionOrThrow } from './support/emulators';
 import { getContext, hasObject, seedFileRecords } from './support/server-context';
-import { getUsage, reserveUpload, transferFile, uploadFile } from './support/uploads';
+import {
+  describeContent,
+  getUsage,
+  putBytes,
+  reserveUpload,
+  transferFile,
+  uploadFile,
+} from './support/uploads';
 import { createUser, signIn } from './support/users';
 
 const ARTWORK = randomBytes(200);

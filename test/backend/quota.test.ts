@@ -2,11 +2,9 @@ import { randomBytes } from 'node:crypto';
 
 import countBy from 'lodash/countBy';
 
-import { putBytes } from '@test/support/object-content';
-
 import { callFunction, callFunctionOrThrow } from './support/emulators';
 import { setUsage } from './support/server-context';
-import { createMetadata, getUsage, reserveUpload, uploadFile } from './support/uploads';
+import { createMetadata, getUsage, putBytes, reserveUpload, uploadFile } from './support/uploads';
 import { createUser } from './support/users';
 
 const QUOTA_BYTE_COUNT = 20_000_000_000;

@@ -15,8 +15,8 @@ import type { ServerContext } from '@functions/server-context';
 
 const DELETIONS_COLLECTION = 'accountDeletions';
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
-// Longer than a function's timeout, so that the account's last requests have ended.
-const FINISH_DELAY_MS = 2 * MINUTE_MS;
+// An ID token's lifetime plus a margin. The rules accept a deleted user's token until it expires.
+const DELETION_PERIOD_MS = 65 * MINUTE_MS;
 const PAGE_SIZE = 250;
 
 async function deleteUser({ auth, firestore }: ServerContext, userId: string): Promise<void> {
@@ -64,23 +64,21 @@ export async function handleDeleteAccount(
       `auth_time must be within the last ${MAX_SIGN_IN_AGE_MS} ms`,
     );
   }
-  const dueAt = getTime() + FINISH_DELAY_MS;
-  await firestore.collection(DELETIONS_COLLECTION).doc(userId).set({ dueAt });
+  const endsAt = getTime() + DELETION_PERIOD_MS;
+  await firestore.collection(DELETIONS_COLLECTION).doc(userId).set({ endsAt });
   await deleteUser(context, userId);
   // A deleted user cannot retry, so a failure is only logged and left to finishAccountDeletions.
   await deleteUserDataIfSmall(context, userId).catch(logger.error);
   return {};
 }
 
-/** Deletes what handleDeleteAccount left, and what concurrent requests wrote after it. */
-export function finishAccountDeletions(context: ServerContext): Promise<void> {
-  const deletions = context.firestore.collection(DELETIONS_COLLECTION);
-  const query = deletions.where('dueAt', '<=', context.getTime()).limit(PAGE_SIZE);
-  return drainQuery(query, async (snapshots) => {
-    for (const snapshot of snapshots) {
-      await deleteUser(context, snapshot.id);
-      await deleteUserData(context, snapshot.id);
-      await snapshot.ref.delete();
-    }
-  });
+/** Repeats each account's deletion until none of its ID tokens can write a document. */
+export async function finishAccountDeletions(context: ServerContext): Promise<void> {
+  const startTime = context.getTime();
+  const { docs } = await context.firestore.collection(DELETIONS_COLLECTION).get();
+  for (const snapshot of docs) {
+    await deleteUser(context, snapshot.id);
+    await deleteUserData(context, snapshot.id);
+    if (snapshot.get('endsAt') <= startTime) await snapshot.ref.delete();
+  }
 }

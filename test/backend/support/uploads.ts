@@ -6,6 +6,8 @@ import { describeContent, putBytes } from '@test/support/object-content';
 import { callFunctionOrThrow } from './emulators';
 import type { TestUser } from './users';
 
+export { describeContent, putBytes };
+
 interface UploadOptions {
   audio?: Buffer;
   artwork?: Buffer;
