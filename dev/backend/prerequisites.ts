@@ -14,6 +14,9 @@ async function checkPortIsFree(port: number): Promise<void> {
 
 /** Checking the ports first keeps a second launch from replacing the files of a running one. */
 export async function checkPrerequisites(): Promise<void> {
+  if (spawnSync('command -v firebase', { shell: true }).status !== 0) {
+    throw new Error('the Firebase CLI is not on PATH');
+  }
   if (spawnSync('java', ['-version']).status !== 0) {
     throw new Error('Java is not on PATH, and the Firestore emulator needs it');
   }

@@ -50,7 +50,7 @@ export function runEmulators(
     for (const input of [cli.stdout, cli.stderr]) {
       if (input) createInterface({ input }).on('line', handleLine);
     }
-    cli.on('error', (cause) => reject(new Error('the Firebase CLI is not on PATH', { cause })));
+    cli.on('error', reject);
     cli.on('close', () => reject(new Error(`the emulators exited; see ${EMULATOR_LOG_PATH}`)));
   });
 }
