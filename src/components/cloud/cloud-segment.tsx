@@ -33,7 +33,7 @@ function SignInPrompt(): ReactElement {
   );
 }
 
-export function CloudSegment({ searchText = '' }: { searchText?: string }): ReactElement {
+export function CloudSegment({ searchText }: { searchText: string }): ReactElement {
   const { cloudQueries, cloudStore, networkStore } = useStores();
   const isSignedIn = useStoreState('accountStore', (state) => state.user !== null);
   const ownerId = useStoreState('cloudStore', (state) => state.ownerId);
