@@ -1,8 +1,8 @@
 import { ImportError, type ImportFailureReason } from '@/domain/import/import-error';
 import type { ImportTask, PickedFile } from '@/domain/import/import-plan';
 import type { Track } from '@/domain/track';
+import { insertImportedTracks } from '@/services/cloud/insert-imported-tracks';
 import type { LibraryStorage } from '@/services/library/library-storage';
-import { insertTracks } from '@/services/library/library-writer';
 import { updateTrack } from '@/services/library/track-repository';
 
 import { type ImportServices, type StagedImport, stageImport } from './stage-track';
@@ -71,7 +71,7 @@ async function commitBatch(
     const stagedFiles = stagedImports.flatMap((staged) => staged.stagedFiles);
     await libraryStorage.commitChange(stagedFiles, async (transaction) => {
       const newTracks = stagedImports.flatMap((staged) => staged.newTracks);
-      await insertTracks(transaction, newTracks);
+      await insertImportedTracks(transaction, newTracks);
       for (const track of stagedImports.flatMap((staged) => staged.restoredTracks)) {
         await updateTrack(transaction, track.id, { availability: 'available' });
       }

@@ -1,5 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { setOnline } from './connection';
+
 /** Fails a test whose page throws, or logs an error or a warning. */
 export const test = baseTest.extend({
   async page({ page }, runTest) {
@@ -17,6 +19,7 @@ export const test = baseTest.extend({
 
 /** Opens the preview and waits for the sample music, unless `url` has `?samples=0`. */
 export async function openPreview(page: Page, url = '/') {
+  await setOnline(page);
   await page.goto(url);
   await page.waitForFunction(() => 'duskdial' in globalThis);
 }
