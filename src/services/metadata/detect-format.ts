@@ -4,6 +4,7 @@ import { ImportError } from '@/domain/import/import-error';
 import type { AudioFormat } from '@/domain/track';
 import type { RandomAccessFile } from '@/services/files/file-storage';
 
+import { findApeStream } from './ape-sections';
 import { findMp3Frame } from './mp3-frames';
 
 const SIGNATURE_BYTE_COUNT = 4100;
@@ -12,7 +13,6 @@ const ID3_FOOTER_FLAG = 0x10;
 
 const FORMATS_BY_DETECTED_EXTENSION: Record<string, AudioFormat> = {
   flac: 'flac',
-  ape: 'ape',
   opus: 'opus',
   ogg: 'ogg',
   m4a: 'm4a',
@@ -39,6 +39,9 @@ async function skipId3Tags(file: RandomAccessFile, position: number): Promise<nu
 /** Identifies the format from the content alone. Throws ImportError if it is not supported. */
 export async function detectFormat(file: RandomAccessFile): Promise<DetectedFormat> {
   const audioOffset = await skipId3Tags(file, 0);
+  const apePosition = await findApeStream(file, audioOffset);
+  if (apePosition !== null) return { format: 'ape', audioOffset: apePosition };
+
   const fileType = await fileTypeFromBuffer(
     await file.readBytes(audioOffset, SIGNATURE_BYTE_COUNT),
   );

@@ -28,6 +28,24 @@ export function sliceFile(file: RandomAccessFile, offset: number): RandomAccessF
   };
 }
 
+/** Returns a view of `file` that ends at `byteCount`. */
+export function truncateFile(file: RandomAccessFile, byteCount: number): RandomAccessFile {
+  return {
+    ...file,
+    byteCount,
+    readBytes: (position, length) =>
+      file.readBytes(position, Math.max(0, Math.min(length, byteCount - position))),
+  };
+}
+
+export function createMemoryFile(bytes: Uint8Array): RandomAccessFile {
+  return {
+    byteCount: bytes.length,
+    readBytes: async (position, length) => bytes.subarray(position, position + length),
+    close: async () => {},
+  };
+}
+
 export async function readView(
   file: RandomAccessFile,
   position: number,

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import defaults from 'lodash/defaults';
 import { type IAudioMetadata, parseFromTokenizer } from 'music-metadata';
 
@@ -6,10 +7,11 @@ import type { RawTags } from '@/domain/import/interpret-tags';
 import type { AudioFormat, AudioProperties } from '@/domain/track';
 import type { RandomAccessFile } from '@/services/files/file-storage';
 
-import { detectFormat } from './detect-format';
+import { readApeSections } from './ape-sections';
+import { type DetectedFormat, detectFormat } from './detect-format';
 import { extractTags } from './extract-tags';
 import { FileTokenizer } from './file-tokenizer';
-import { createBufferedFile, sliceFile } from './file-views';
+import { createBufferedFile, sliceFile, truncateFile } from './file-views';
 import { readLength } from './read-length';
 
 export interface FileMetadata {
@@ -26,6 +28,26 @@ async function parseTags(file: RandomAccessFile, format: AudioFormat): Promise<I
   }
 }
 
+/** Returns the container's own metadata, then that of any ID3 tags around it, by precedence. */
+async function parseTagSets(
+  file: RandomAccessFile,
+  { format, audioOffset }: DetectedFormat,
+): Promise<[IAudioMetadata, ...IAudioMetadata[]]> {
+  // Only these two parsers read ID3 tags around the audio.
+  if (format === 'mp3' || format === 'flac') return [await parseTags(file, format)];
+  const stream = sliceFile(file, audioOffset);
+  const { container, id3v1Tag } =
+    format === 'ape' ? await readApeSections(stream) : { container: stream, id3v1Tag: null };
+  const id3v2Tag = audioOffset > 0 ? truncateFile(file, audioOffset) : null;
+  return [
+    await parseTags(container, format),
+    ...compact([
+      id3v2Tag && (await parseTags(id3v2Tag, 'mp3')),
+      id3v1Tag && (await parseTags(id3v1Tag, 'mp3')),
+    ]),
+  ];
+}
+
 function findCover(tagSets: IAudioMetadata[]): Uint8Array | null {
   const pictures = tagSets.flatMap(({ common }) => common.picture ?? []);
   const frontCover = pictures.find(({ type }) => type?.toLowerCase().includes('front'));
@@ -36,14 +58,10 @@ function findCover(tagSets: IAudioMetadata[]): Uint8Array | null {
 export async function readMetadata(sourceFile: RandomAccessFile): Promise<FileMetadata> {
   const file = createBufferedFile(sourceFile);
   const detectedFormat = await detectFormat(file);
-  const { format, audioOffset } = detectedFormat;
+  const { format } = detectedFormat;
+  const tagSets = await parseTagSets(file, detectedFormat);
 
-  // Only the MP3 and FLAC parsers accept an ID3v2 prefix. For the others it is parsed separately.
-  const hasForeignPrefix = audioOffset > 0 && format !== 'mp3' && format !== 'flac';
-  const metadata = await parseTags(hasForeignPrefix ? sliceFile(file, audioOffset) : file, format);
-  const tagSets = hasForeignPrefix ? [metadata, await parseTags(file, 'mp3')] : [metadata];
-
-  const stream = metadata.format;
+  const stream = tagSets[0].format;
   if (format === 'm4a' && !stream.hasAudio && stream.hasVideo) throw new ImportError('notAudio');
   const isLossless = stream.lossless || format === 'wav';
   return {
