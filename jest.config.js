@@ -56,6 +56,11 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
     },
+    {
+      ...createTransformConfig('ios'),
+      displayName: 'ape',
+      testMatch: ['<rootDir>/test/ape/**/*.test.ts'],
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
   ],

@@ -10,6 +10,7 @@ import { timerScheduler } from '@/services/scheduler/timer-scheduler';
 import { addSongTitles } from '@dev/stations/browser-song-titles';
 import { createFakeAlarmNotifier } from '@test/fakeAlarmNotifier';
 
+import { browserApeDecoder } from './browser-ape-decoder';
 import { createBrowserAudio } from './browser-audio';
 import { browserSystemPlayer, createBrowserDeviceLibrary } from './browser-device-library';
 import { browserFilePicker, browserSingleFilePicker } from './browser-file-picker';
@@ -25,6 +26,7 @@ export async function createBrowserServices(): Promise<AppServices> {
   return {
     ...(await createBrowserBackend({ cacheStorage, fileStorage, scheduler: timerScheduler })),
     alarmNotifier: createFakeAlarmNotifier(),
+    apeDecoder: browserApeDecoder,
     appLifecycle: nativeAppLifecycle,
     audioOutput,
     audioSourceFactory: addSongTitles(audioSourceFactory),

@@ -6,11 +6,13 @@ import { createBackendRouter } from '@dev/backend/backend-routes';
 import { DEV_SERVER_PORT } from '@dev/dev-server-port';
 import { createStationRouter } from '@dev/stations/station-routes';
 
+import { createApeRouter } from './ape-routes';
 import { DEV_HOST } from './listen-host';
 import { createSampleRouter } from './sample-routes';
 
 express()
   .use(cors({ exposedHeaders: '*' }))
+  .use('/ape', createApeRouter())
   .use('/samples', createSampleRouter())
   .use('/stations', createStationRouter())
   .use(createBackendRouter())

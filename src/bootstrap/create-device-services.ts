@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'react-native';
 
 import { expoAlarmNotifier } from '@/services/alarm/expo-alarm-notifier';
+import { nativeApeDecoder } from '@/services/ape/native-ape-decoder';
 import type { AppServices } from '@/services/app-services';
 import { createNativeAudio } from '@/services/audio/native-audio';
 import { createDeviceBackend } from '@/services/backend/create-device-backend';
@@ -35,6 +36,7 @@ export function createDeviceServices(): AppServices {
   return {
     ...createDeviceBackend({ cacheStorage, fileStorage, scheduler }, consoleLogger),
     alarmNotifier: expoAlarmNotifier,
+    apeDecoder: nativeApeDecoder,
     appLifecycle: nativeAppLifecycle,
     audioOutput,
     audioSourceFactory,

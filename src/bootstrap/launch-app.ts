@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { ALL_SONGS } from '@/domain/library/collection';
+import { createApeSourceFactory } from '@/services/ape/ape-source-factory';
 import type { AppServices } from '@/services/app-services';
 import { createAudioGraph } from '@/services/audio/audio-graph';
 import { migrateDatabase } from '@/services/database/migrate-database';
@@ -25,11 +26,13 @@ import { connectSystemPlayer } from './connect-system-player';
 import { createStores } from './create-stores';
 
 function createStoreContext(services: AppServices): StoreContext {
+  const playbackCache = new PlaybackCache(services);
   return {
     ...services,
     audioGraph: createAudioGraph(services.audioOutput),
+    audioSourceFactory: createApeSourceFactory({ ...services, playbackCache }),
     libraryStorage: createLibraryStorage(services.database, services.fileStorage),
-    playbackCache: new PlaybackCache(services),
+    playbackCache,
     // Screens offer Retry and show their own offline states.
     queryClient: new QueryClient({
       defaultOptions: {

@@ -1,4 +1,5 @@
 import type { AlarmNotifier } from './alarm/alarm-notifier';
+import type { ApeDecoder } from './ape/ape-decoder';
 import type { AudioOutput } from './audio/audio-output';
 import type { AudioSourceFactory } from './audio/audio-source';
 import type { BackendServices } from './backend/backend-services';
@@ -19,6 +20,7 @@ import type { SystemPlayer } from './system-player/system-player';
 /** Everything that the app needs from its platform. An entry point passes it to registerApp. */
 export interface AppServices extends BackendServices {
   alarmNotifier: AlarmNotifier;
+  apeDecoder: ApeDecoder;
   appLifecycle: AppLifecycle;
   audioOutput: AudioOutput;
   audioSourceFactory: AudioSourceFactory;

@@ -6,6 +6,7 @@ import { createAudioOutput } from '@/services/audio/audio-output';
 import { createNodeFileStorage } from '@dev/node/node-file-storage';
 import { createSqlJsDatabase, openSqlJsConnection } from '@dev/node/sql-js-database';
 import { createFakeAlarmNotifier } from '@test/fakeAlarmNotifier';
+import { createFakeApeDecoder } from '@test/fakeApeDecoder';
 import { createFakeAppLifecycle } from '@test/fakeAppLifecycle';
 import { createFakeAudioDriver } from '@test/fakeAudioDriver';
 import { createFakeAudioSourceFactory } from '@test/fakeAudioSourceFactory';
@@ -38,6 +39,7 @@ export async function createTestServices(rootDirectory: string, startTimeMs?: nu
   const services = {
     ...createTestBackend({ cacheStorage, fileStorage, scheduler }, join(rootDirectory, 'cloud')),
     alarmNotifier: createFakeAlarmNotifier(),
+    apeDecoder: createFakeApeDecoder(),
     appLifecycle: createFakeAppLifecycle(),
     audioOutput: createAudioOutput(audioDriver, logger),
     audioSourceFactory,

@@ -7,6 +7,8 @@ export const IMPORT_FAILURE_MESSAGES = {
   unreadable: 'The file couldn’t be read',
   notAudio: 'This isn’t an audio file',
   unsupportedFormat: 'This format isn’t supported',
+  oldApeVersion: 'APE files older than version 3.99 aren’t supported',
+  floatingPointApe: 'Floating-point APE files aren’t supported',
   damaged: 'The file is damaged',
   notSaved: 'It couldn’t be saved to your library',
 } as const;

@@ -24,7 +24,7 @@ rsync --recursive --checksum --delete --chmod=u+w \
 
 export CCACHE_DIR=$tools_directory/ccache CCACHE_BASEDIR=$build_directory
 cmake -G Ninja -S "$build_directory/source/native" -B "$build_directory/addon" \
-  -DFFMPEG_DIRECTORY="$tools_directory/ffmpeg" >/dev/null
+  -DPROJECT_ROOT="$PWD" -DFFMPEG_DIRECTORY="$tools_directory/ffmpeg" >/dev/null
 ninja --quiet -C "$build_directory/addon" >&2
 
 run_directory=$(mktemp -d "$build_directory/run-XXXXXX")
