@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
+import { getEmulationSession } from '@test/e2e/support/connection';
 import { test as previewTest } from '@test/e2e/support/preview';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../build/screenshots');
@@ -13,7 +14,7 @@ const SMALL_PHONE_INSETS = { top: 24, bottom: 0 };
 export const test = previewTest.extend({
   async page({ page, viewport }, runTest) {
     const insets = viewport!.height > 700 ? NOTCHED_PHONE_INSETS : SMALL_PHONE_INSETS;
-    const session = await page.context().newCDPSession(page);
+    const session = await getEmulationSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await runTest(page);
   },
