@@ -5,6 +5,7 @@ import { SelectionMenuButton } from '@/components/library/selection-menu-button'
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
+import { TextButton } from '@/components/ui/text-button';
 import { isDeviceMedia } from '@/domain/device-library/device-item';
 import { createTrackInput } from '@/domain/queue/queue';
 import { formatCount } from '@/domain/text/format';
@@ -13,13 +14,16 @@ import { GAPS, INSETS } from '@/styles/metrics';
 
 export const DEVICE_LIST_TITLE = 'Device Library';
 
-function ScanStatus(): ReactElement {
+function ScanStatus({ onRetry }: { onRetry(): void }): ReactElement {
   const scan = useStoreState('deviceLibraryStore', (state) => state.scan);
   if (scan.status === 'failed') {
     return (
-      <AppText role="alert" variant="subtitle" color="errorText">
-        Couldn’t check for changes
-      </AppText>
+      <View style={styles.line}>
+        <AppText role="alert" variant="subtitle" color="errorText">
+          Couldn’t update the list
+        </AppText>
+        <TextButton isCompact label="Retry" onPress={onRetry} style={styles.retryButton} />
+      </View>
     );
   }
   return (
@@ -38,11 +42,10 @@ interface DeviceListHeaderProps {
 export function DeviceListHeader({ trackIds, onRetry }: DeviceListHeaderProps): ReactElement {
   const { shufflePlayQueue } = useStores().playerStore.getState();
   const isDeviceTrack = useStoreState('playerStore', (state) => isDeviceMedia(state.currentMedia));
-  const hasFailed = useStoreState('deviceLibraryStore', (state) => state.scan.status === 'failed');
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <View style={styles.title}>
+        <View style={styles.line}>
           <AppText role="heading" variant="heading">
             {formatCount(trackIds.length, 'song')}
           </AppText>
@@ -50,9 +53,8 @@ export function DeviceListHeader({ trackIds, onRetry }: DeviceListHeaderProps): 
             <Badge tone="accent" icon="information-circle" label="EQ not available" />
           )}
         </View>
-        <ScanStatus />
+        <ScanStatus onRetry={onRetry} />
       </View>
-      {hasFailed && <IconButton icon="refresh" label="Retry" onPress={onRetry} />}
       <IconButton
         variant="filled"
         icon="shuffle"
@@ -73,5 +75,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   text: { flex: 1 },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAPS.chip },
+  // Its touch target extends beyond the line of text.
+  retryButton: { marginVertical: -13 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAPS.chip },
 });

@@ -24,17 +24,21 @@ export type DeviceTrackList = Pick<CollectionContents, 'trackIds' | 'initials'>;
 const RETAINED_COLUMNS = [...Object.keys(NEW_TRACK_DEFAULTS), 'id', 'addedAt', 'artworkPath'];
 
 async function upsertTracks(transaction: SqlExecutor, tracks: Track[]): Promise<void> {
-  const rows = tracks.map((track) => ({ ...track, ...getTrackIndex(track) }));
+  const rows = tracks.map<Record<string, unknown>>((track) => ({
+    ...track,
+    ...getTrackIndex(track),
+  }));
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]);
-  const values = columns.map((column) => `value ->> '${column}'`);
+  // SQLite reads a row's JSON once for each column, so a row is sent without its keys.
+  const values = columns.map((_column, index) => `value ->> ${index}`);
   const assignments = difference(columns, RETAINED_COLUMNS).map(
     (column) => `${column} = excluded.${column}`,
   );
   await transaction.executeStatement(
     `INSERT INTO tracks (${columns.join()}) SELECT ${values.join()} FROM json_each(?) WHERE TRUE
      ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
-    [JSON.stringify(rows)],
+    [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
   );
 }
 
