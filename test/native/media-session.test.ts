@@ -123,6 +123,19 @@ test('abandons audio focus with the notification', async () => {
   ]);
 });
 
+test('keeps the playback category when it mixes with the system player', () => {
+  const session = createSession();
+  takeModuleCalls();
+
+  session.setMixingEnabled(true);
+
+  assert.deepEqual(takeModuleCalls()[0].args.slice(0, 3), [
+    'playback',
+    'default',
+    ['mixWithOthers'],
+  ]);
+});
+
 test('requests audio focus when playback starts', async (context) => {
   await startPlayback(context);
 

@@ -38,7 +38,8 @@ function createTransport(
   { onEvent }: SourceRequest,
 ): Transport {
   let shouldPlay = false;
-  let isPlaying = false;
+  /** Null after a pause command, because a `playing` status can still be on its way. */
+  let reportedState: SystemPlayerStatus['state'] | null = null;
   let positionSec = 0;
 
   function isAtEnd(): boolean {
@@ -51,7 +52,9 @@ function createTransport(
       nativeModule.play().catch(logger.logError);
     },
     pause() {
+      if (!shouldPlay) return;
       shouldPlay = false;
+      reportedState = null;
       nativeModule.pause().catch(logger.logError);
     },
     seek(targetSec) {
@@ -60,18 +63,21 @@ function createTransport(
     },
     getPositionSec: () => positionSec,
     handleProgress(status) {
-      const wasPlaying = isPlaying;
-      isPlaying = status.state === 'playing';
-      if (isPlaying) {
-        if (!wasPlaying && !shouldPlay) onExternalChange(true);
+      const previousState = reportedState;
+      reportedState = status.state;
+      if (status.state === 'playing') {
+        if (previousState === 'paused' && !shouldPlay) onExternalChange(true);
         positionSec = status.positionSec;
         return onEvent({ type: 'position', positionSec });
       }
       if (!shouldPlay) return;
+      const wasPlaying = previousState === 'playing';
       // iOS also stops and rewinds its only item when the listener presses its own Next button.
       const hasRewound = wasPlaying && positionSec > 0 && status.positionSec === 0;
-      if (isAtEnd() || hasRewound) onEvent({ type: 'ended' });
-      else if (wasPlaying) onExternalChange(false);
+      if (isAtEnd() || hasRewound) return onEvent({ type: 'ended' });
+      if (!wasPlaying) return;
+      shouldPlay = false;
+      onExternalChange(false);
     },
   };
 }

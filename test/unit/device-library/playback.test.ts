@@ -163,6 +163,16 @@ test('a status from before a pause does not resume playback', async () => {
   expect(app.playerStore.getState().status).toBe('paused');
 });
 
+test('a pause before the first status is not undone by it', async () => {
+  const { app, emitStatus, player } = await startQueue();
+  await emitStatus('ready');
+  player.pause();
+
+  await emitStatus('playing');
+
+  expect(app.playerStore.getState().status).toBe('paused');
+});
+
 test('a track that has left the device is marked unavailable', async () => {
   const { app } = await startQueue({ missingUris: ['a'] });
 
