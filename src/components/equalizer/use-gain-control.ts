@@ -53,7 +53,8 @@ function createGainGesture(
   { filterId, geometry, isDisabled }: Omit<GainControlOptions, 'label'>,
 ): ComposedGesture {
   const { previewGain, commitGains } = equalizerStore.getState();
-  let startGainDb = 0;
+  // An object, because the worklets Babel plugin gives each callback its own copy of a variable.
+  const dragStart = { gainDb: 0 };
 
   function readGainDb(): number {
     return getFilterGainDb(getDisplayedGains(equalizerStore.getState()), filterId);
@@ -64,11 +65,11 @@ function createGainGesture(
     .runOnJS(true)
     .minDistance(DRAG_ACTIVATION_DISTANCE)
     .onStart(() => {
-      startGainDb = readGainDb();
+      dragStart.gainDb = readGainDb();
     })
     .onUpdate(({ translationX, translationY }) => {
       const travelDb = geometry.getTravelDb({ x: translationX, y: translationY });
-      const gainDb = getDraggedGainDb(startGainDb, travelDb);
+      const gainDb = getDraggedGainDb(dragStart.gainDb, travelDb);
       if (gainDb === 0 && readGainDb() !== 0) triggerHaptic();
       previewGain(filterId, gainDb);
     })
