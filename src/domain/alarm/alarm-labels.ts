@@ -3,7 +3,7 @@ import { type Clock, getLocalDate, getLocalDayNumber } from '@/domain/clock/loca
 import { getTimeOfDay, parseTimeOfDay } from '@/domain/clock/time-of-day';
 
 import type { Alarm } from './alarm';
-import { DAY_NAMES, formatDays, getDayIndex } from './repeat-days';
+import { DAY_NAMES, formatDays, getDayIndex, NO_DAYS } from './repeat-days';
 
 export const TONE_NAME = 'Built-in tone';
 
@@ -15,9 +15,10 @@ function formatRelativeDay(timeMs: number, { nowMs, timeZone }: Clock): string {
   return RELATIVE_DAY_NAMES[dayOffset] ?? `on ${dayName}`;
 }
 
-/** "Rings tomorrow, in 7 hr 46 min". */
-export function formatNextRing(fireAt: number, clock: Clock): string {
-  return `Rings ${formatRelativeDay(fireAt, clock)}, ${formatTimeUntil(fireAt, clock)}`;
+/** "Rings tomorrow, in 7 hr 46 min", or without repeat days "Rings once tomorrow, …". */
+export function formatNextRing(fireAt: number, days: number, clock: Clock): string {
+  const verb = days === NO_DAYS ? 'Rings once' : 'Rings';
+  return `${verb} ${formatRelativeDay(fireAt, clock)}, ${formatTimeUntil(fireAt, clock)}`;
 }
 
 export function formatSnooze(snoozedUntil: number, clock: Clock): string {

@@ -16,10 +16,15 @@ const getDateFormat = memoize(
     new Intl.DateTimeFormat('en-GB', { timeZone, weekday: 'long', day: 'numeric', month: 'long' }),
 );
 
+/** Converts an hour of 0-23 to 1-12. */
+export function getTwelveHour(hour: number): number {
+  return hour % 12 || 12;
+}
+
 export function getTimeParts(time: TimeOfDay, { uses24HourClock }: ClockSettings): TimeParts {
   if (uses24HourClock) return { digits: serializeTimeOfDay(time), period: null };
   return {
-    digits: `${time.hour % 12 || 12}:${padToTwoDigits(time.minute)}`,
+    digits: `${getTwelveHour(time.hour)}:${padToTwoDigits(time.minute)}`,
     period: time.hour < 12 ? 'am' : 'pm',
   };
 }

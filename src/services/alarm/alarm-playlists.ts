@@ -1,3 +1,4 @@
+import type { AlarmPlaylist } from '@/domain/alarm/readiness';
 import type { SqlExecutor } from '@/services/database/database';
 import { selectIds } from '@/services/database/json-sql';
 import {
@@ -5,12 +6,6 @@ import {
   selectPlaylistIdentities,
   selectPlaylistTrackIds,
 } from '@/services/playlists/playlist-repository';
-
-export interface AlarmPlaylist {
-  name: string;
-  /** The tracks that the alarm can play, in order. The system player's cannot ramp. */
-  trackIds: string[];
-}
 
 /** Returns null if the playlist does not exist. */
 export async function selectAlarmPlaylist(

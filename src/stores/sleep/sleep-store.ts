@@ -7,6 +7,7 @@ import {
   type SleepTimer,
   sleepTimerSchema,
 } from '@/domain/sleep/sleep-timer';
+import type { SourceReference } from '@/domain/source-reference';
 import { persistStore } from '@/stores/persist-store';
 import type { StoreContext } from '@/stores/store-context';
 
@@ -16,6 +17,8 @@ import { startSleepCountdown } from './sleep-countdown';
 export interface SleepState extends SleepTimer {
   /** A new `durationMin` or `sourceRef` applies from the next start. */
   updateSettings(changes: Partial<SleepSettings>): void;
+  /** A running timer switches to the source at once. */
+  selectSource(sourceRef: SourceReference | null): Promise<void>;
   /** Starts or restarts the countdown, and plays the source. */
   startTimer(): Promise<void>;
   /** Playback continues at full volume. */
@@ -34,15 +37,22 @@ export async function createSleepStore(
   const { playerStore } = dependencies;
   const { showToast, showError } = context.toastStore.getState();
 
+  function playSource(sourceRef: SourceReference | null): Promise<void> {
+    return playSleepSource(context, dependencies, sourceRef).catch((error: unknown) =>
+      showError('The sleep timer is on, but its playlist couldn’t be read.', error),
+    );
+  }
+
   const store = createStore<SleepState>((set, get) => ({
     ...DEFAULT_SLEEP_TIMER,
     updateSettings: (changes) => set(changes),
-    async startTimer() {
-      const { durationMin, sourceRef } = get();
-      set({ enabled: true, endsAt: scheduler.getCurrentTimeMs() + durationMin * MINUTE_MS });
-      await playSleepSource(context, dependencies, sourceRef).catch((error: unknown) =>
-        showError('The sleep timer is on, but its playlist couldn’t be read.', error),
-      );
+    async selectSource(sourceRef) {
+      set({ sourceRef });
+      if (get().enabled) await playSource(sourceRef);
+    },
+    startTimer() {
+      set({ enabled: true, endsAt: scheduler.getCurrentTimeMs() + get().durationMin * MINUTE_MS });
+      return playSource(get().sourceRef);
     },
     cancelTimer: () => set({ enabled: false, endsAt: null }),
     async toggleTimer() {

@@ -184,6 +184,14 @@ describe('the source', () => {
     expect(getAudibleTitles(app)).toEqual([STATION.streamUrl]);
   });
 
+  test('one that is selected while the timer runs starts at once', async () => {
+    const app = await runTimer(0);
+
+    await app.sleepStore.getState().selectSource(STATION_SOURCE);
+
+    expect(getQueuedIds(app)).toEqual([STATION.stationId]);
+  });
+
   test('a deleted playlist is reported', async () => {
     const app = await startPlayback();
 

@@ -1,0 +1,1 @@
+export { BedsideScreen as default } from '@/components/bedside/bedside-screen';

@@ -1,0 +1,1 @@
+export { AlarmSourceSheet as default } from '@/components/alarm/alarm-source-sheet';

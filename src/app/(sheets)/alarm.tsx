@@ -1,0 +1,1 @@
+export { AlarmSheet as default } from '@/components/alarm/alarm-sheet';

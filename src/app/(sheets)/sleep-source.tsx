@@ -1,0 +1,1 @@
+export { SleepSourceSheet as default } from '@/components/sleep/sleep-source-sheet';

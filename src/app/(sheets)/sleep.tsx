@@ -1,0 +1,1 @@
+export { SleepSheet as default } from '@/components/sleep/sleep-sheet';
