@@ -21,6 +21,7 @@ function createTextStyle(
 export const TEXT_STYLES = {
   alarmClock: createTextStyle(96, 112, 700, -2),
   bedsideClock: createTextStyle(84, 104, 300, -4),
+  bedsideValue: createTextStyle(32, 40, 300, -1),
   dialValue: createTextStyle(64, 68, 700, -2.5),
   wheelSelected: createTextStyle(52, 62, 700, -1),
   wheelNeighbour: createTextStyle(32, 38, 400, -1),

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AlarmButton } from '@/components/alarm/alarm-button';
+import { SleepButton } from '@/components/sleep/sleep-button';
 import { GAPS } from '@/styles/metrics';
 
 import { FooterButton } from './footer-button';
@@ -9,6 +11,8 @@ import { FooterButton } from './footer-button';
 export function PlayerFooter(): ReactElement {
   return (
     <View style={styles.footer}>
+      <SleepButton />
+      <AlarmButton />
       <FooterButton
         icon="options-outline"
         label="EQ"

@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { AccountCard } from '@/components/account/account-card';
 import { DeleteAccountCard } from '@/components/account/delete-account-card';
+import { AlarmRow } from '@/components/alarm/alarm-row';
 import { ClearCacheRow } from '@/components/cloud/clear-cache-row';
 import { EqualizerRow } from '@/components/equalizer/equalizer-row';
 import { PremiumCard } from '@/components/premium/premium-card';
+import { SleepRow } from '@/components/sleep/sleep-row';
 import { RowCard } from '@/components/ui/card';
 import { TabScreen, TabScrollView } from '@/components/ui/tab-screen';
 import { useTheme } from '@/hooks/use-theme';
@@ -25,6 +27,10 @@ export function SettingsScreen(): ReactElement {
           <GaplessRow />
           <CrossfadeRow />
           <EqualizerRow />
+        </RowCard>
+        <RowCard>
+          <SleepRow />
+          <AlarmRow />
         </RowCard>
         <RowCard>
           <ThemeRow />

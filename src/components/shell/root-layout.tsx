@@ -11,6 +11,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { RingingPresenter } from '@/components/alarm/ringing-presenter';
 import { useStoreState } from '@/hooks/use-app';
 import { ThemeContext } from '@/providers/theme-context';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '@/styles/colors';
@@ -51,6 +52,7 @@ export function RootLayout(): ReactElement {
             unstable_screenErrorBoundary={ErrorScreen}
             screenOptions={({ route }) => getScreenOptions(route.name, isMotionReduced)}
           />
+          <RingingPresenter />
         </ThemeProvider>
       </ThemeContext>
     </GestureHandlerRootView>
