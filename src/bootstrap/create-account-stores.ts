@@ -7,7 +7,8 @@ import { createFavouriteSyncStore } from '@/stores/account/favourite-sync-store'
 import type { AppStores } from '@/stores/app-stores';
 import { createCloudQueries } from '@/stores/cloud/cloud-queries';
 import { createCloudStore } from '@/stores/cloud/cloud-store';
-import { createTransferStore, type TransferTask } from '@/stores/cloud/transfer-store';
+import type { TransferTask } from '@/stores/cloud/transfer-state';
+import { createTransferStore } from '@/stores/cloud/transfer-store';
 import { invalidateLibraryQueries } from '@/stores/library/library-queries';
 import { createPremiumStore } from '@/stores/premium/premium-store';
 import type { StoreContext } from '@/stores/store-context';

@@ -48,7 +48,7 @@ export function DeleteAccountSheet(): ReactElement {
       <SheetScrollView>
         <AppText variant="callout" color="secondaryText">
           Your cloud files, their downloads and your favourite stations will be deleted for good.
-          Music that you imported stays on this phone.
+          Music that you imported stays on this phone, and you can restore Premium on a new account.
         </AppText>
         <PasswordField control={control} onSubmit={Keyboard.dismiss} />
         {errors.root?.message ? <InlineError message={errors.root.message} /> : null}

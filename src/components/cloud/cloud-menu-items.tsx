@@ -30,18 +30,10 @@ function DownloadMenuItem({ track }: { track: Track }): ReactElement {
   }
 
   if (track.downloaded)
-    return (
-      <MenuItem icon="remove-circle-outline" label="Remove download" onPress={removeDownload} />
-    );
-  if (hasJob)
-    return <MenuItem icon="close-circle-outline" label="Cancel download" onPress={toggleJob} />;
+    return <MenuItem icon="remove-circle" label="Remove download" onPress={removeDownload} />;
+  if (hasJob) return <MenuItem icon="close-circle" label="Cancel download" onPress={toggleJob} />;
   return (
-    <MenuItem
-      icon="cloud-download-outline"
-      label="Download"
-      disabled={!isOnline}
-      onPress={toggleJob}
-    />
+    <MenuItem icon="cloud-download" label="Download" disabled={!isOnline} onPress={toggleJob} />
   );
 }
 
@@ -55,7 +47,7 @@ export function CloudMenuItems({ track }: { track: Track }): ReactElement | null
     <>
       {canUploadTrack(track) && (
         <MenuItem
-          icon="cloud-upload-outline"
+          icon="cloud-upload"
           label="Upload to cloud"
           disabled={!isOnline}
           onPress={() => startUpload([track.id])}
@@ -64,7 +56,7 @@ export function CloudMenuItems({ track }: { track: Track }): ReactElement | null
       {track.source === 'cloud' && <DownloadMenuItem track={track} />}
       {track.cloudKey !== null && (
         <MenuItem
-          icon="cloud-offline-outline"
+          icon="cloud-offline"
           label="Delete from cloud"
           isDestructive
           disabled={!isOnline}

@@ -18,7 +18,7 @@ function SignInPrompt(): ReactElement {
         <EmptyState
           graphic="cloud-outline"
           title="Your music, anywhere"
-          message="Sign in to keep songs in your cloud, then stream or download them on any device."
+          message="Sign in to keep songs in your cloud and play them on any device."
         >
           <Button label="Sign in" onPress={() => router.push('/sign-in')} />
         </EmptyState>
@@ -37,6 +37,7 @@ export function CloudSegment({ searchText }: { searchText: string }): ReactEleme
   const { cloudQueries, cloudStore, networkStore } = useStores();
   const isSignedIn = useStoreState('accountStore', (state) => state.user !== null);
   const ownerId = useStoreState('cloudStore', (state) => state.ownerId);
+  const order = useStoreState('libraryStore', (state) => state.trackOrders.all);
 
   useEffect(() => {
     if (networkStore.getState().isOnline) void cloudStore.getState().refreshFiles();
@@ -45,7 +46,7 @@ export function CloudSegment({ searchText }: { searchText: string }): ReactEleme
   if (!isSignedIn) return <SignInPrompt />;
   if (ownerId === null) return <SkeletonRows />;
   return (
-    <LibraryQueryView query={cloudQueries.getTrackIds(ownerId)}>
+    <LibraryQueryView query={cloudQueries.getTrackIds(ownerId, order)}>
       {(trackIds) => <CloudList ownerId={ownerId} trackIds={trackIds} searchText={searchText} />}
     </LibraryQueryView>
   );

@@ -15,7 +15,7 @@ import { joinDetails } from '@/domain/text/format';
 import { getArtistLabel, type Track } from '@/domain/track';
 import { useStores, useStoreState } from '@/hooks/use-app';
 import { useTrack } from '@/hooks/use-track';
-import { getTransferJob } from '@/stores/cloud/transfer-store';
+import { getTransferJob } from '@/stores/cloud/transfer-state';
 import { SIZES } from '@/styles/metrics';
 
 import { JOB_COLORS, TransferControl } from './transfer-control';

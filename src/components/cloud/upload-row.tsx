@@ -7,7 +7,7 @@ import { SkeletonRow } from '@/components/ui/skeleton-rows';
 import { describeJob } from '@/domain/cloud/transfer-job';
 import { useStores, useStoreState } from '@/hooks/use-app';
 import { useTrack } from '@/hooks/use-track';
-import { getTransferJob } from '@/stores/cloud/transfer-store';
+import { getTransferJob } from '@/stores/cloud/transfer-state';
 
 import { JOB_COLORS, TransferControl } from './transfer-control';
 

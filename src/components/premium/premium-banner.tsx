@@ -17,7 +17,7 @@ export function PremiumBanner(): ReactElement {
       <LinearGradient {...PREMIUM_BANNER_GRADIENT} style={styles.banner}>
         <View style={styles.text}>
           <AppText variant="rowTitle">Duskdial Premium</AppText>
-          <AppText variant="subtitle">20 GB cloud, extra presets, no ads</AppText>
+          <AppText variant="subtitle">20 GB cloud, extra presets, no&nbsp;ads</AppText>
         </View>
         <Button
           isCompact

@@ -16,6 +16,28 @@ export interface TransferJob {
 
 export const RUNNING_STATES = { upload: 'uploading', download: 'downloading' } as const;
 
+const MAX_REPEATED_FAILURE_COUNT = 3;
+const FILE_SPECIFIC_FAILURES: CloudFailureReason[] = [
+  'fileTooLarge',
+  'missingFile',
+  'notFound',
+  'damaged',
+];
+
+/** Returns the cause if the latest three jobs failed for one that will affect the others too. */
+export function getRepeatedFailure(
+  finishedJobs: readonly TransferJob[],
+): CloudFailureReason | null {
+  const reason = finishedJobs.at(-MAX_REPEATED_FAILURE_COUNT)?.error;
+  if (!reason || FILE_SPECIFIC_FAILURES.includes(reason)) return null;
+  const latestJobs = finishedJobs.slice(-MAX_REPEATED_FAILURE_COUNT);
+  return latestJobs.every(({ error }) => error === reason) ? reason : null;
+}
+
+export function createFailedJob(trackId: string, error: CloudFailureReason): TransferJob {
+  return { trackId, state: 'failed', progress: 0, error };
+}
+
 export function createQueuedJob(trackId: string): TransferJob {
   return { trackId, state: 'queued', progress: 0, error: null };
 }

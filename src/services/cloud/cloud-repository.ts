@@ -1,6 +1,8 @@
 import { getCloudArtworkPath } from '@/domain/cloud/cloud-file';
+import type { TrackOrder } from '@/domain/library/sort-orders';
 import type { SqlExecutor } from '@/services/database/database';
 import { insertRows, selectIds, selectJson } from '@/services/database/json-sql';
+import { TRACK_ORDERINGS } from '@/services/library/collection-sql';
 import { deleteTracks } from '@/services/library/library-writer';
 import { addOrphanCandidates } from '@/services/library/orphan-files';
 import { selectTrack, updateTrack } from '@/services/library/track-repository';
@@ -83,11 +85,19 @@ export async function unmarkDownloaded(transaction: SqlExecutor, trackId: string
   });
 }
 
-/** Returns the account's cloud tracks and uploaded local tracks, by title. */
-export function selectCloudTrackIds(executor: SqlExecutor, ownerId: string): Promise<string[]> {
-  return selectIds(executor, 'SELECT id FROM tracks WHERE ownerId = ? ORDER BY titleSortKey', [
-    ownerId,
-  ]);
+/** Returns the account's cloud tracks and uploaded local tracks. */
+export function selectCloudTrackIds(
+  executor: SqlExecutor,
+  ownerId: string,
+  order: TrackOrder,
+): Promise<string[]> {
+  // Only local tracks have an albumId, so ordering by it would split a partly local album.
+  return selectIds(
+    executor,
+    `SELECT id, albumKey AS albumId FROM tracks AS track
+     WHERE ownerId = ? ORDER BY ${TRACK_ORDERINGS[order].terms}`,
+    [ownerId],
+  );
 }
 
 export function selectStreamOnlyTrackIds(
@@ -96,8 +106,7 @@ export function selectStreamOnlyTrackIds(
 ): Promise<string[]> {
   return selectIds(
     executor,
-    `SELECT id FROM tracks
-     WHERE ownerId = ? AND source = 'cloud' AND NOT downloaded ORDER BY titleSortKey`,
+    `SELECT id FROM tracks WHERE ownerId = ? AND source = 'cloud' AND NOT downloaded`,
     [ownerId],
   );
 }

@@ -2,10 +2,11 @@
 // track with the same content if there is one, and otherwise a track whose source is "cloud".
 // A local track is shared by all accounts, so its cloudKey and ownerId follow the signed-in one.
 import { createCloudTrack } from '@/domain/cloud/cloud-file';
+import { getTrackIndex } from '@/domain/library/track-index';
 import type { SqlExecutor } from '@/services/database/database';
-import { selectIds, selectJson } from '@/services/database/json-sql';
+import { insertRows, selectIds, selectJson } from '@/services/database/json-sql';
 import { createTrackId } from '@/services/import/stage-track';
-import { deleteTracks, insertTracks } from '@/services/library/library-writer';
+import { deleteTracks } from '@/services/library/library-writer';
 import type { CloudFile } from '@functions/api-types';
 
 import { selectActiveUserId } from './cloud-repository';
@@ -42,7 +43,9 @@ async function insertMissingTracks(transaction: SqlExecutor, userId: string): Pr
   const sql = `SELECT json_group_array(json(json)) AS json FROM ${UNLINKED_FILES}`;
   const files = await selectJson<CloudFile[]>(transaction, sql, [userId]);
   const tracks = files.map((file) => createCloudTrack(createTrackId(), userId, file));
-  await insertTracks(transaction, tracks);
+  // Cloud tracks belong to no collection, so the totals that insertTracks recomputes cannot change.
+  const rows = tracks.map((track) => ({ ...track, ...getTrackIndex(track) }));
+  await insertRows(transaction, 'tracks', rows);
 }
 
 /**

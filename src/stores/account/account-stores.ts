@@ -1,6 +1,6 @@
 import type { CloudQueries } from '@/stores/cloud/cloud-queries';
 import type { CloudStore } from '@/stores/cloud/cloud-store';
-import type { TransferStore } from '@/stores/cloud/transfer-store';
+import type { TransferStore } from '@/stores/cloud/transfer-state';
 import type { PremiumStore } from '@/stores/premium/premium-store';
 
 import type { AccountStore } from './account-store';

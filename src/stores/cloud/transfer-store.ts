@@ -1,9 +1,15 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 
-import { CloudError, getCloudFailureReason } from '@/domain/cloud/cloud-error';
-import { type FileTrack, isFileTrack } from '@/domain/cloud/cloud-file';
 import {
+  CloudError,
+  type CloudFailureReason,
+  getCloudFailureReason,
+} from '@/domain/cloud/cloud-error';
+import { isFileTrack } from '@/domain/cloud/cloud-file';
+import {
+  createFailedJob,
   createQueuedJob,
+  getRepeatedFailure,
   RUNNING_STATES,
   summarizeJobs,
   type TransferJob,
@@ -14,35 +20,7 @@ import { deleteJobs, saveJobs, selectJobs } from '@/services/cloud/transfer-repo
 import { selectTrack } from '@/services/library/track-repository';
 import type { StoreContext } from '@/stores/store-context';
 
-export interface TransferTask extends Required<TransferOptions> {
-  ownerId: string;
-  track: FileTrack;
-}
-
-export interface TransferState {
-  /** The unfinished jobs by track id, in order. The running one is `queued` here. */
-  jobs: ReadonlyMap<string, TransferJob>;
-  /** Separate from `jobs`, so that its progress reaches only the row that shows it. */
-  runningJob: TransferJob | null;
-  /** The jobs that are done or have failed since the queue was last empty. */
-  finishedJobs: readonly TransferJob[];
-  /** Also retries a failed job. */
-  addJobs(trackIds: readonly string[]): void;
-  cancelJobs(trackIds: readonly string[]): void;
-  /** Stops the running job and loads the stored jobs of `ownerId`. */
-  setOwner(ownerId: string | null): Promise<void>;
-  /** Disabling stops the running job, which stays queued. */
-  setEnabled(isEnabled: boolean): void;
-}
-
-export type TransferStore = StoreApi<TransferState>;
-
-export function getTransferJob(
-  { jobs, runningJob }: TransferState,
-  trackId: string,
-): TransferJob | undefined {
-  return runningJob?.trackId === trackId ? runningJob : jobs.get(trackId);
-}
+import type { TransferState, TransferStore, TransferTask } from './transfer-state';
 
 /** Runs jobs one at a time. They are stored, so that they continue after a restart. */
 export function createTransferStore(
@@ -113,14 +91,26 @@ export function createTransferStore(
       return { ...job, state: 'done', progress: 1 };
     } catch (error) {
       if (!(error instanceof CloudError)) logger.logError(error);
-      return { ...job, state: 'failed', error: getCloudFailureReason(error) };
+      return createFailedJob(trackId, getCloudFailureReason(error));
     }
+  }
+
+  function getQueuedJobs(): TransferJob[] {
+    return [...getState().jobs.values()].filter(({ state }) => state === 'queued');
+  }
+
+  function failQueuedJobs(reason: CloudFailureReason): void {
+    const failedJobs = getQueuedJobs().map(({ trackId }) => createFailedJob(trackId, reason));
+    storeJobs(failedJobs);
+    setState({ finishedJobs: [...getState().finishedJobs, ...failedJobs] });
   }
 
   function finishJob(job: TransferJob): void {
     if (job.state === 'done') removeJobs([job.trackId]);
     else storeJobs([job]);
     setState({ runningJob: null, finishedJobs: [...getState().finishedJobs, job] });
+    const repeatedFailure = getRepeatedFailure(getState().finishedJobs);
+    if (repeatedFailure) failQueuedJobs(repeatedFailure);
   }
 
   function reportFinishedJobs(): void {
@@ -134,7 +124,7 @@ export function createTransferStore(
 
   async function runQueuedJobs(): Promise<void> {
     while (isEnabled && ownerId !== null && !runningController) {
-      const nextJob = [...getState().jobs.values()].find(({ state }) => state === 'queued');
+      const [nextJob] = getQueuedJobs();
       if (!nextJob) return reportFinishedJobs();
       runningController = new AbortController();
       const { signal } = runningController;

@@ -10,8 +10,7 @@ import type { Receipt } from '@functions/api-types';
 
 import type { EntitlementStore } from './entitlement-store';
 
-export const PURCHASES_UNAVAILABLE_MESSAGE =
-  'Purchases aren’t available in this version of Duskdial.';
+export const PURCHASES_UNAVAILABLE_MESSAGE = 'Purchases aren’t available in this version.';
 
 const STORE_FAILURE_MESSAGES: Record<BillingAction, string> = {
   purchase: 'The purchase didn’t go through. Try again.',
@@ -71,6 +70,9 @@ export function createPremiumStore(
           responseSchema: premiumClaimsSchema,
         });
         await readClaims();
+        if (!entitlementStore.getState().premium) {
+          throw new BackendError('server', 'The refreshed ID token has no premium claim');
+        }
         set({ unverifiedReceipt: null });
         showToast('Premium is unlocked. Thank you!');
       } catch (error) {

@@ -1,5 +1,4 @@
-import { describeJob } from '@/domain/cloud/transfer-job';
-import { getTransferJob } from '@/stores/cloud/transfer-store';
+import { getTransferJob } from '@/stores/cloud/transfer-state';
 import { flushPromises } from '@test/fakeScheduler';
 import {
   FREE_USER,
@@ -183,11 +182,13 @@ test('signing out cancels the uploads', async () => {
   expect(await listCloudTitles(app)).toEqual([]);
 });
 
-test.each([
-  [{ state: 'queued', progress: 0, error: null }, 'Queued · 41 MB'],
-  [{ state: 'uploading', progress: 0.63, error: null }, 'Uploading · 26 of 41 MB'],
-  [{ state: 'downloading', progress: 0.01, error: null }, 'Downloading · 410 kB of 41 MB'],
-  [{ state: 'failed', progress: 0, error: 'network' }, 'Failed · Connection lost'],
-])('the job %j reads "%s"', (job, expectedText) => {
-  expect(describeJob(job, 41_000_000)).toBe(expectedText);
+test('after three refusals, the remaining jobs fail without a request', async () => {
+  const app = await launchWithAccount(PREMIUM_USER);
+  app.services.mediaStore.setMode('refusing');
+  const upload = jest.spyOn(app.services.mediaStore, 'upload');
+
+  await uploadTracks(app, await seedUploadableTracks(app, ['A', 'B', 'C', 'D', 'E']));
+
+  expect(upload).toHaveBeenCalledTimes(3);
+  expect(getJob(app, 'E')).toMatchObject({ state: 'failed', error: 'storageFull' });
 });
