@@ -39,8 +39,12 @@ module.exports = {
   },
   android: {
     package: BUNDLE_IDENTIFIER,
-    // expo-media-library declares these too, but the app only reads audio.
+    // The template and the libraries declare these, but the app uses none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],

@@ -29,3 +29,13 @@ test('a database from a newer version asks for an update', async () => {
 
   expect(await screen.findByText('Update Duskdial')).toBeOnTheScreen();
 });
+
+test('About leads to the text of a licence', async () => {
+  await renderApp(await launchTestApp(), '/settings');
+
+  await pressButton('About');
+  await pressButton('Licences');
+  await pressButton('@expo-google-fonts/inter');
+
+  expect(await screen.findByText(/SIL Open Font License/)).toBeOnTheScreen();
+});

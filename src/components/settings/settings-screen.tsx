@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AboutRow } from '@/components/about/about-row';
 import { AccountCard } from '@/components/account/account-card';
 import { DeleteAccountCard } from '@/components/account/delete-account-card';
 import { AlarmRow } from '@/components/alarm/alarm-row';
@@ -35,6 +36,7 @@ export function SettingsScreen(): ReactElement {
         <RowCard>
           <ThemeRow />
           <ClearCacheRow />
+          <AboutRow />
         </RowCard>
         <DeleteAccountCard />
       </TabScrollView>

@@ -1,0 +1,1 @@
+export { LicenceSheet as default } from '@/components/about/licence-sheet';
