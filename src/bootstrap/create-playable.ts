@@ -1,21 +1,24 @@
 import { PlaybackError } from '@/domain/playback/playback-error';
+import { getReplayGainFactor } from '@/domain/playback/replay-gain';
+import { getSegment } from '@/domain/playback/segment';
 import { getExactDurationSec } from '@/domain/playback/transition';
 import type { Track } from '@/domain/track';
 import type { AudioSource, SourceRequest } from '@/services/audio/audio-source';
 import { openCloudStream } from '@/services/cloud/open-cloud-stream';
 import { openStoredTrack } from '@/services/playback/open-stored-track';
+import { openSegmentSource } from '@/services/playback/segment-source';
 import { createStationPlayable } from '@/services/radio/station-playable';
 import { createDevicePlayable } from '@/services/system-player/device-playable';
-import type { NetworkStore } from '@/stores/network/network-store';
+import type { AppStores } from '@/stores/app-stores';
 import type { PlayerDependencies } from '@/stores/player/player-dependencies';
 import type { StoreContext } from '@/stores/store-context';
 
 /** Returns the function that pairs each kind of media with the source that plays it. */
 export function createPlayableFactory(
   context: StoreContext,
-  networkStore: NetworkStore,
+  { networkStore, settingsStore }: Pick<AppStores, 'networkStore' | 'settingsStore'>,
 ): PlayerDependencies['createPlayable'] {
-  async function openTrack(track: Track, request: SourceRequest): Promise<AudioSource> {
+  async function openFile(track: Track, request: SourceRequest): Promise<AudioSource> {
     switch (track.source) {
       case 'local':
         return openStoredTrack(context, track, request);
@@ -27,6 +30,14 @@ export function createPlayableFactory(
     }
   }
 
+  function openTrack(track: Track, request: SourceRequest): Promise<AudioSource> {
+    const segment = getSegment(track);
+    if (!segment) return openFile(track, request);
+    return openSegmentSource(context.audioGraph, segment, request, (imageRequest) =>
+      openFile(track, imageRequest),
+    );
+  }
+
   return (media, options) => {
     if (media.kind === 'station') return createStationPlayable(context, media.station, options);
     if (media.track.source === 'deviceLibrary') {
@@ -35,7 +46,7 @@ export function createPlayableFactory(
     return {
       openSource: (request) => openTrack(media.track, request),
       durationSec: getExactDurationSec(media.track) || null,
-      gain: 1,
+      getGain: () => getReplayGainFactor(media.track, settingsStore.getState().replayGainMode),
       bypassesEqualizer: false,
     };
   };

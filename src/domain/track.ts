@@ -32,7 +32,15 @@ export interface AudioProperties {
   bitrateKbps: number | null;
 }
 
-export interface Track extends TrackTags, AudioProperties {
+/** Gains are relative to the ReplayGain reference level. A peak of 1 is full scale. */
+export interface ReplayGain {
+  trackGainDb: number | null;
+  trackPeak: number | null;
+  albumGainDb: number | null;
+  albumPeak: number | null;
+}
+
+export interface Track extends TrackTags, AudioProperties, ReplayGain {
   id: string;
   source: TrackSource;
   /** For a file that the app stores, its path relative to the file storage. */
@@ -42,6 +50,13 @@ export interface Track extends TrackTags, AudioProperties {
   fileName: string;
   byteCount: number;
   contentHash: string | null;
+  /**
+   * Where the track starts in a disc image, or null if it is a whole file. The tracks of an image
+   * share its uri, fileName, byteCount and contentHash. durationMs and sampleCount are their own.
+   */
+  segmentStartSample: number | null;
+  /** The length of that disc image. */
+  imageSampleCount: number | null;
   artworkPath: string | null;
   addedAt: number;
   cloudKey: string | null;
@@ -54,7 +69,17 @@ export interface Track extends TrackTags, AudioProperties {
   lastPlayedAt: number | null;
 }
 
+export const NO_REPLAY_GAIN: ReplayGain = {
+  trackGainDb: null,
+  trackPeak: null,
+  albumGainDb: null,
+  albumPeak: null,
+};
+
 export const NEW_TRACK_DEFAULTS = {
+  ...NO_REPLAY_GAIN,
+  segmentStartSample: null,
+  imageSampleCount: null,
   cloudKey: null,
   downloaded: false,
   ownerId: null,

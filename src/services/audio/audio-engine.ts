@@ -52,6 +52,7 @@ export class AudioEngine {
 
   resume(): void {
     this.isPlaying = true;
+    this.updateGains();
     this.currentSlot?.chain?.start();
   }
 
@@ -82,6 +83,14 @@ export class AudioEngine {
     this.closeNextSlot();
     this.next = next;
     this.prepareTransition();
+  }
+
+  /** Applies each open playable's gain. A suspended context drops automation, so a pause defers it. */
+  updateGains(): void {
+    if (!this.isPlaying) return;
+    for (const slot of [this.outgoingSlot, this.currentSlot, this.nextSlot]) {
+      slot?.chain?.updateGain();
+    }
   }
 
   private openSlot(playable: Playable, startPositionSec: number): SourceSlot {

@@ -5,7 +5,7 @@ export interface Playable {
   openSource(request: SourceRequest): Promise<AudioSource>;
   /** Null for a live stream or an unknown length. */
   durationSec: number | null;
-  /** Linear gain. */
-  gain: number;
+  /** Returns the linear gain. The engine calls it again in updateGains. */
+  getGain(): number;
   bypassesEqualizer: boolean;
 }

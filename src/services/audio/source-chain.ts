@@ -2,16 +2,20 @@ import { PlaybackError } from '@/domain/playback/playback-error';
 
 import { type AudioGraph, connectInSeries } from './audio-graph';
 import type { SourceEvent } from './audio-source';
-import { scheduleEqualPowerFade } from './fades';
+import { rampToValue, scheduleEqualPowerFade } from './fades';
 import type { Playable } from './playable';
+import { createSourceClock } from './source-clock';
 
 const RENDER_QUANTUM_FRAME_COUNT = 128;
 const MAX_DELAY_SEC = 0.02;
-const CLOCK_SAMPLE_COUNT = 3;
+const GAIN_RAMP_SEC = 0.1;
 /** A source that ends more than this before its duration is damaged. */
 const PREMATURE_END_TOLERANCE_SEC = 2;
 
-/** One source with its own nodes: source -> track gain -> delay -> end gain. Frames are context frames. */
+/**
+ * One source with its own nodes: source -> track gain -> start gain -> delay -> end gain.
+ * Frames are context frames.
+ */
 export interface SourceChain {
   start(): void;
   pause(): void;
@@ -23,6 +27,8 @@ export interface SourceChain {
   /** Falls silent at exactly `endFrame`, and fades out from `fadeStartFrame` if that is earlier. */
   scheduleEnd(fadeStartFrame: number, endFrame: number): void;
   cancelScheduledEnd(): void;
+  /** Ramps to the playable's gain if that has changed. */
+  updateGain(): void;
   close(): void;
 }
 
@@ -47,22 +53,14 @@ export async function openSourceChain(
   const { context } = graph;
   const { sampleRate } = context;
   const trackGain = graph.createStereoGain();
+  const clock = createSourceClock(context);
   let positionSec = startPositionSec;
   let delayFrameCount = 0;
-  /** Recent measurements of the context frame at which the source's position was zero. */
-  let originFrames: number[] = [];
-
-  function measureOriginFrame(): void {
-    // A render between the two reads makes the result too low, never too high.
-    const contextFrame = Math.round(context.currentTime * sampleRate);
-    const originFrame = contextFrame - Math.round(source.getPositionSec() * sampleRate);
-    originFrames = [...originFrames, originFrame].slice(-CLOCK_SAMPLE_COUNT);
-  }
 
   function handleEvent(event: SourceEvent): void {
     if (event.type === 'position') {
       positionSec = event.positionSec;
-      measureOriginFrame();
+      clock.recordPosition(source);
     }
     onEvent(event.type === 'ended' ? getEndEvent(playable, positionSec) : event);
   }
@@ -74,26 +72,28 @@ export async function openSourceChain(
     onEvent: handleEvent,
   });
   const delay = context.createDelay(MAX_DELAY_SEC);
+  const startGain = graph.createStereoGain();
   const endGain = graph.createStereoGain();
-  const nodes = [trackGain, delay, endGain];
-  trackGain.gain.value = playable.gain;
+  const nodes = [trackGain, startGain, delay, endGain];
+  let appliedGain = playable.getGain();
+  trackGain.gain.value = appliedGain;
   connectInSeries([...nodes, playable.bypassesEqualizer ? graph.bypassInput : graph.effectsInput]);
 
   return {
     start: () => source.start(),
     pause() {
-      originFrames = [];
+      clock.reset();
       source.pause();
     },
     seek(targetSec) {
-      originFrames = [];
+      clock.reset();
       positionSec = targetSec;
       source.seek(targetSec);
     },
     getEndFrame() {
-      if (playable.durationSec === null || originFrames.length === 0) return null;
-      const frameCount = Math.round(playable.durationSec * sampleRate);
-      return Math.max(...originFrames) + frameCount + delayFrameCount;
+      if (playable.durationSec === null) return null;
+      const endFrame = clock.getFrameAt(playable.durationSec);
+      return endFrame === null ? null : endFrame + delayFrameCount;
     },
     scheduleStart(startFrame, fadeEndFrame) {
       // A source starts only on a quantum boundary, so the delay supplies the remaining frames.
@@ -103,13 +103,8 @@ export async function openSourceChain(
       const startTime = (startFrame - delayFrameCount) / sampleRate;
       if (fadeEndFrame > startFrame) {
         const endTime = (fadeEndFrame - delayFrameCount) / sampleRate;
-        trackGain.gain.value = 0;
-        scheduleEqualPowerFade(trackGain.gain, {
-          direction: 'in',
-          startTime,
-          endTime,
-          peakGain: playable.gain,
-        });
+        startGain.gain.value = 0;
+        scheduleEqualPowerFade(startGain.gain, { direction: 'in', startTime, endTime });
       }
       source.start(startTime + 0.5 / sampleRate);
     },
@@ -117,7 +112,7 @@ export async function openSourceChain(
       const startTime = fadeStartFrame / sampleRate;
       const endTime = (endFrame - 0.5) / sampleRate;
       if (fadeStartFrame < endFrame) {
-        scheduleEqualPowerFade(endGain.gain, { direction: 'out', startTime, endTime, peakGain: 1 });
+        scheduleEqualPowerFade(endGain.gain, { direction: 'out', startTime, endTime });
       } else {
         // Removes the ramp to silence that the library appends to the last frame.
         endGain.gain.setValueAtTime(0, endTime);
@@ -126,6 +121,11 @@ export async function openSourceChain(
     cancelScheduledEnd() {
       endGain.gain.cancelScheduledValues(0);
       endGain.gain.value = 1;
+    },
+    updateGain() {
+      if (playable.getGain() === appliedGain) return;
+      appliedGain = playable.getGain();
+      rampToValue(context, trackGain.gain, appliedGain, GAIN_RAMP_SEC);
     },
     close() {
       source.close();
