@@ -25,7 +25,7 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
   const settingsStore = await createSettingsStore(context);
   const entitlementStore = await createEntitlementStore(context);
   const positionStore = createPositionStore();
-  const createPlayable = createPlayableFactory(context, networkStore);
+  const createPlayable = createPlayableFactory(context, { networkStore, settingsStore });
   const playerStore = createPlayerStore({ context, positionStore, settingsStore, createPlayable });
   const libraryStore = await createLibraryStore(context, playerStore);
   const playlistQueries = createPlaylistQueries(context);

@@ -28,6 +28,7 @@ function getFolderSortKey(track: Track): string {
   const albumFields = [track.album, `${track.discNumber ?? 1}`, `${track.trackNumber ?? 0}`];
   const path = track.folder.replaceAll('/', PATH_SEPARATOR);
   const fields = [path, ...(isNumberedFile ? [] : albumFields), track.fileName];
+  if (track.segmentStartSample !== null) fields.push(`${track.segmentStartSample}`);
   return getSortKey(fields.join(FIELD_SEPARATOR));
 }
 

@@ -7,18 +7,17 @@ export interface Fade {
   direction: 'in' | 'out';
   startTime: number;
   endTime: number;
-  peakGain: number;
 }
 
 /** A fade-in and a fade-out over the same interval sum to constant power. */
 export function scheduleEqualPowerFade(gain: AudioParam, fade: Fade): void {
-  const { direction, startTime, endTime, peakGain } = fade;
+  const { direction, startTime, endTime } = fade;
   const getLevel = direction === 'in' ? Math.sin : Math.cos;
-  gain.setValueAtTime(peakGain * getLevel(0), startTime);
+  gain.setValueAtTime(getLevel(0), startTime);
   for (let segmentIndex = 1; segmentIndex <= FADE_SEGMENT_COUNT; segmentIndex++) {
     const progress = segmentIndex / FADE_SEGMENT_COUNT;
     gain.linearRampToValueAtTime(
-      peakGain * getLevel((progress * Math.PI) / 2),
+      getLevel((progress * Math.PI) / 2),
       startTime + progress * (endTime - startTime),
     );
   }

@@ -24,7 +24,8 @@ const TRACK_COLUMNS = `
   id, source, uri, folder, fileName, byteCount, contentHash, artworkPath, addedAt, cloudKey,
   downloaded, ownerId, availability, favourite, playCount, lastPlayedAt, title, artist, album,
   albumArtist, isCompilation, genre, year, trackNumber, discNumber, format, durationMs, sampleRate,
-  sampleCount, bitDepth, bitrateKbps`;
+  sampleCount, bitDepth, bitrateKbps, segmentStartSample, imageSampleCount, trackGainDb, trackPeak,
+  albumGainDb, albumPeak`;
 
 export async function selectTracksWhere(
   executor: SqlExecutor,

@@ -15,7 +15,7 @@ export function createStationPlayable(
   return {
     openSource: async (request) => new StationSource(services, options, request),
     durationSec: null,
-    gain: 1,
+    getGain: () => 1,
     bypassesEqualizer: false,
   };
 }

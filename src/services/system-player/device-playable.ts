@@ -9,7 +9,7 @@ export function createDevicePlayable(systemPlayer: SystemPlayer, track: Track): 
     openSource: (request) => systemPlayer.openSource(track, request),
     // The listed duration can be an estimate, so an earlier end does not show a damaged file.
     durationSec: null,
-    gain: 1,
+    getGain: () => 1,
     bypassesEqualizer: true,
   };
 }

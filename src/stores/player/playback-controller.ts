@@ -44,6 +44,7 @@ export function createPlaybackController(
   let latestLoadId = 0;
 
   settingsStore.subscribe(preloader.updateNextItem);
+  settingsStore.subscribe(() => engine.updateGains());
 
   async function loadItem(
     changes: Partial<PlayerState>,

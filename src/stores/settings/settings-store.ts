@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { REPLAY_GAIN_MODES } from '@/domain/playback/replay-gain';
 import { MAX_CROSSFADE_SEC } from '@/domain/playback/transition';
 import { persistStore } from '@/stores/persist-store';
 import type { StoreContext } from '@/stores/store-context';
@@ -9,6 +10,7 @@ const settingsSchema = z.object({
   themePreference: z.enum(['light', 'dark', 'system']),
   gapless: z.boolean(),
   crossfadeSec: z.number().min(0).max(MAX_CROSSFADE_SEC),
+  replayGainMode: z.enum(REPLAY_GAIN_MODES),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -24,6 +26,7 @@ export function createSettingsStore(context: StoreContext): Promise<SettingsStor
     themePreference: 'system',
     gapless: true,
     crossfadeSec: 0,
+    replayGainMode: 'off',
     updateSettings: (changes) => set(changes),
   }));
   return persistStore(context, store, {
