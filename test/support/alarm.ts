@@ -27,7 +27,7 @@ function recordTones({ context }: TestApp) {
   const playingTones = new Set();
   jest.spyOn(context.audioGraph.context, 'createBufferSource').mockImplementation(() => {
     const tone = {
-      connect() {},
+      connect: jest.fn(),
       start: () => playingTones.add(tone),
       stop: () => playingTones.delete(tone),
     };

@@ -46,11 +46,12 @@ export function getAlarmTriggers(
   clock: Clock,
 ): AlarmTrigger[] {
   const { days, nextFireAt, snoozedUntil } = alarm;
+  const earliestTimeMs = clock.nowMs + WITHDRAWAL_MARGIN_MS;
   const triggers = getWeeklyTriggers(alarm, clock);
-  if (days === NO_DAYS && nextFireAt !== null && !isWithdrawn(nextFireAt, clock)) {
+  if (days === NO_DAYS && nextFireAt !== null && nextFireAt > earliestTimeMs) {
     triggers.push({ kind: 'once', timeMs: nextFireAt });
   }
-  if (snoozedUntil !== null && !isWithdrawn(snoozedUntil, clock)) {
+  if (snoozedUntil !== null && snoozedUntil > earliestTimeMs) {
     triggers.push({ kind: 'snooze', timeMs: snoozedUntil });
   }
   const ringAt =

@@ -74,6 +74,13 @@ describe('starting', () => {
     expect(app.alarmGain.value).toBeCloseTo(0.25);
   });
 
+  test('the tone bypasses the equalizer', async () => {
+    const app = await advanceToAlarm(await launchWithAlarm());
+
+    const [tone] = app.playingTones;
+    expect(tone.connect.mock.calls[0][0]).toBe(app.context.audioGraph.alarmGain);
+  });
+
   test('the tone silences the music that was playing', async () => {
     expect(getAudibleSounds(await ringDuringPlayback({ sourceRef: null }))).toEqual(['tone']);
   });
