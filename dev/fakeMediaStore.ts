@@ -124,8 +124,9 @@ export function createFakeMediaStore(
       await simulateTransfer(metadata.byteCount, { signal, onProgress });
       const file = { ...metadata, key: uniqueId('file'), uploadedAt: scheduler.getCurrentTimeMs() };
       await directory.copyFile(fileStorage.getUri(path), `audio/${file.key}`);
-      if (artworkPath)
+      if (artworkPath) {
         await directory.copyFile(fileStorage.getUri(artworkPath), `artwork/${file.key}`);
+      }
       filesByUserId.set(account.userId, [file, ...getFiles(account)]);
       return { file, usage: getUsage(account) };
     },

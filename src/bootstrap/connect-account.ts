@@ -45,7 +45,9 @@ export function connectAccount({ appLifecycle, logger }: StoreContext, stores: A
     if (stations.length > 0) favouriteSyncStore.getState().recordChanges(stations);
   });
 
-  stores.networkStore.subscribe(() => refreshAccount(stores));
+  stores.networkStore.subscribe(({ isOnline }, previousState) => {
+    if (isOnline !== previousState.isOnline) refreshAccount(stores);
+  });
   appLifecycle.subscribeToForeground(() => refreshAccount(stores));
 }
 

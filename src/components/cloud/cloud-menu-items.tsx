@@ -29,8 +29,9 @@ function DownloadMenuItem({ track }: { track: Track }): ReactElement {
     closeSheetAndRun(() => (hasJob ? cancelJobs([track.id]) : addJobs([track.id])));
   }
 
-  if (track.downloaded)
+  if (track.downloaded) {
     return <MenuItem icon="remove-circle" label="Remove download" onPress={removeDownload} />;
+  }
   if (hasJob) return <MenuItem icon="close-circle" label="Cancel download" onPress={toggleJob} />;
   return (
     <MenuItem icon="cloud-download" label="Download" disabled={!isOnline} onPress={toggleJob} />

@@ -28,7 +28,7 @@ export function canUploadTrack(track: Track): boolean {
 /** Says where the file of a track in the cloud list is. */
 export function getStorageLabel(track: Track): string {
   if (track.source === 'local') return 'On this phone';
-  if (track.cloudKey === null) return 'Download only';
+  if (track.cloudKey === null) return 'Not in your cloud';
   return track.downloaded ? 'Downloaded' : 'Stream only';
 }
 

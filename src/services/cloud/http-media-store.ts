@@ -29,8 +29,9 @@ export function createHttpMediaStore(
       await fileTransfer.uploadFile(path, audioTarget, { signal, onProgress });
     } catch (error) {
       // If this request fails too, the reservation expires on the server.
-      if (signal?.aborted)
+      if (signal?.aborted) {
         await Promise.allSettled([callCloudApi(services, 'deleteCloudFile', { key })]);
+      }
       throw error;
     }
   }

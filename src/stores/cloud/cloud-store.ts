@@ -63,8 +63,9 @@ export function createCloudStore(context: StoreContext, playerStore: PlayerStore
   return createStore<CloudState>((set, get) => {
     async function saveListing(ownerId: string, signal: AbortSignal): Promise<CloudUsage> {
       const { files, usage } = await mediaStore.list(signal);
-      if (!signal.aborted)
+      if (!signal.aborted) {
         await commitChange((transaction) => replaceCloudFiles(transaction, ownerId, files));
+      }
       return usage;
     }
 

@@ -15,7 +15,6 @@ import {
   type TransferJob,
   type TransferKind,
 } from '@/domain/cloud/transfer-job';
-import type { TransferOptions } from '@/services/cloud/file-transfer';
 import { deleteJobs, saveJobs, selectJobs } from '@/services/cloud/transfer-repository';
 import { selectTrack } from '@/services/library/track-repository';
 import type { StoreContext } from '@/stores/store-context';
@@ -77,15 +76,17 @@ export function createTransferStore(
     setState({ runningJob: job });
     try {
       const track = await selectTrack(database, trackId);
-      if (!track || !isFileTrack(track))
+      if (!track || !isFileTrack(track)) {
         throw new CloudError('missingFile', `trackId "${trackId}" has no file`);
+      }
       await transferTrack({
         ownerId: jobOwnerId,
         track,
         signal,
         onProgress(byteCount) {
-          if (!signal.aborted)
+          if (!signal.aborted) {
             setState({ runningJob: { ...job, progress: byteCount / track.byteCount } });
+          }
         },
       });
       return { ...job, state: 'done', progress: 1 };
