@@ -106,6 +106,7 @@ test('long lists and long text', async ({ page }) => {
   await captureScreen(page, 'all-songs');
   await page.mouse.move(180, 400);
   await page.mouse.wheel(0, 600);
+  await page.getByRole('slider', { name: 'Jump to letter' }).getByText('F').tap();
   await captureScreen(page, 'all-songs-scrolled');
   await getButton(page, 'Back').tap();
   await getTab(page, 'Albums').tap();

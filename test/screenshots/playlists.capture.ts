@@ -1,5 +1,5 @@
 import { getButton, getTab, openPreview } from '@test/e2e/support/preview';
-import { seedPreviewPlaylist } from '@test/e2e/support/seed-preview';
+import { seedPreviewPlaylist, seedPreviewTracks } from '@test/e2e/support/seed-preview';
 
 import { captureScreen, test } from './capture';
 
@@ -29,6 +29,17 @@ test('no playlists', async ({ page }) => {
   await getButton(page, 'Cancel').tap();
   await getButton(page, /^Favourites/).tap();
   await captureScreen(page, 'playlist-empty');
+
+  await page.evaluate(() => {
+    const { context, stores } = globalThis.duskdial;
+    stores.networkStore.setState({ isOnline: false });
+    return context.database.executeStatement(`UPDATE activeAccount SET userId = 'ada'`);
+  });
+  await seedPreviewTracks(page, [
+    { title: 'Downloaded', source: 'cloud', ownerId: 'ada', favourite: true, downloaded: true },
+    { title: 'Stream Only', source: 'cloud', ownerId: 'ada', favourite: true },
+  ]);
+  await captureScreen(page, 'playlist-offline');
 });
 
 test('playlists', async ({ page }) => {

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     overflow: 'hidden',
     padding: TILE_PADDING,
-    paddingRight: 4,
+    paddingRight: 9,
     borderRadius: RADII.cover,
   },
   text: { gap: 1, marginTop: 8 },

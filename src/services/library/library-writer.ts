@@ -12,13 +12,12 @@ import {
 import { getIdentityKey } from '@/domain/text/normalize';
 import type { Track } from '@/domain/track';
 import type { SqlExecutor } from '@/services/database/database';
-import { insertRows, JSON_VALUES } from '@/services/database/json-sql';
+import { insertRows, JSON_VALUES, selectIds } from '@/services/database/json-sql';
 
 import { insertCollections, refreshCollections } from './collection-writer';
 import { addOrphanCandidates } from './orphan-files';
 
 type ChangedTrack = Pick<Track, 'folder' | 'artist' | 'album' | 'genre'>;
-type DeletedTrack = ChangedTrack & Pick<Track, 'artworkPath'> & { storedPath: string | null };
 
 function selectAlbumReferences(
   transaction: SqlExecutor,
@@ -86,13 +85,18 @@ export async function deleteTracks(
   trackIds: readonly string[],
 ): Promise<void> {
   const parameters = [JSON.stringify(trackIds)];
-  const tracks = await transaction.selectRows<DeletedTrack>(
-    `SELECT folder, artist, album, genre, artworkPath,
-       iif(source = 'local' OR downloaded, uri, NULL) AS storedPath
-     FROM tracks WHERE id IN ${JSON_VALUES}`,
+  const tracks = await transaction.selectRows<ChangedTrack>(
+    `SELECT DISTINCT folder, artist, album, genre FROM tracks WHERE id IN ${JSON_VALUES}`,
     parameters,
   );
-  const paths = compact(tracks.flatMap((track) => [track.storedPath, track.artworkPath]));
+  const paths = await selectIds(
+    transaction,
+    `WITH deletedTracks AS (
+       SELECT source, downloaded, uri, artworkPath FROM tracks WHERE id IN ${JSON_VALUES})
+     SELECT uri AS id FROM deletedTracks WHERE source = 'local' OR downloaded
+     UNION SELECT artworkPath FROM deletedTracks WHERE artworkPath NOT NULL`,
+    parameters,
+  );
   await addOrphanCandidates(transaction, paths);
   await applyTrackChange(transaction, tracks, () =>
     transaction.executeStatement(`DELETE FROM tracks WHERE id IN ${JSON_VALUES}`, parameters),

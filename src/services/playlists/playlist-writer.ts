@@ -2,7 +2,7 @@ import { getInitialPosition, getListChanges, type PositionedItem } from '@/domai
 import type { Playlist, PlaylistItem } from '@/domain/playlists/playlist';
 import { getIdentityKey, getSortKey } from '@/domain/text/normalize';
 import type { SqlExecutor } from '@/services/database/database';
-import { insertRows, JSON_VALUES, selectIds } from '@/services/database/json-sql';
+import { insertRows, JSON_VALUES } from '@/services/database/json-sql';
 
 export function insertPlaylist(transaction: SqlExecutor, playlist: Playlist): Promise<void> {
   const { name } = playlist;
@@ -42,24 +42,20 @@ export async function appendPlaylistItems(
   playlistId: string,
   trackIds: readonly string[],
 ): Promise<number> {
-  const newTrackIds = await selectIds(
-    transaction,
-    `SELECT value AS id FROM json_each(?)
-     WHERE NOT EXISTS (SELECT 1 FROM playlistItems WHERE trackId = value AND playlistId = ?)
-     ORDER BY key`,
-    [JSON.stringify([...new Set(trackIds)]), playlistId],
-  );
   const [lastItem] = await transaction.selectRows<PositionedItem>(
     'SELECT position FROM playlistItems WHERE playlistId = ? ORDER BY position DESC LIMIT 1',
     [playlistId],
   );
-  const rows = newTrackIds.map((trackId, index) => ({
-    playlistId,
-    trackId,
-    position: (lastItem?.position ?? 0) + getInitialPosition(index + 1),
-  }));
-  await insertRows(transaction, 'playlistItems', rows);
-  return rows.length;
+  const positionStep = getInitialPosition(1);
+  await transaction.executeStatement(
+    `INSERT OR IGNORE INTO playlistItems (playlistId, trackId, position)
+     SELECT ?, value, ? + (key + 1) * ? FROM json_each(?)`,
+    [playlistId, lastItem?.position ?? 0, positionStep, JSON.stringify(trackIds)],
+  );
+  const [result] = await transaction.selectRows<{ addedCount: number }>(
+    'SELECT changes() AS addedCount',
+  );
+  return result?.addedCount ?? 0;
 }
 
 /** Writes only the items that differ between `savedItems` and `items`. */

@@ -17,7 +17,6 @@ import {
 import {
   selectCollection,
   selectCollections,
-  selectCollectionTrackIds,
   selectTrackCollections,
 } from '@/services/library/collection-repository';
 import { type SearchScope, selectSearchIndex } from '@/services/library/search-repository';
@@ -31,7 +30,6 @@ export type LibraryQuery<Data> = UseQueryOptions<Data>;
 /** Cached reads of the library, for useQuery or queryClient.fetchQuery. */
 export interface LibraryQueries {
   getTrack(trackId: string): LibraryQuery<Track | null>;
-  getTrackIds(reference: CollectionReference): LibraryQuery<string[]>;
   getCollection(reference: CollectionReference): LibraryQuery<Collection | null>;
   getCollections(kind: SegmentKind, order: CollectionOrder): LibraryQuery<Collection[]>;
   getCollectionContents(
@@ -77,10 +75,6 @@ export function createLibraryQueries({ database }: StoreContext): LibraryQueries
   );
   return {
     getTrack: (trackId) => createLibraryQuery(['track', trackId], () => trackLoader.load(trackId)),
-    getTrackIds: ({ kind, id }) =>
-      createLibraryQuery(['trackIds', kind, id], () =>
-        selectCollectionTrackIds(database, { kind, id }),
-      ),
     getCollection: ({ kind, id }) =>
       createLibraryQuery(['collection', kind, id], () => selectCollection(database, { kind, id })),
     getCollections: (kind, order) =>
