@@ -69,6 +69,7 @@ describe('segments', () => {
 
   test('Retry reads a segment that failed', async () => {
     const app = await renderLibrary();
+    await screen.findByText('Music');
     jest.spyOn(app.services.database, 'selectRows').mockRejectedValueOnce(new Error('I/O error'));
     await pressTab('Artists');
 

@@ -59,7 +59,13 @@ function BuiltInTile({ id }: { id: BuiltInPlaylistId }): ReactElement {
       </LinearGradient>
       <Icon name={icon} size={ICON_SIZE} />
       <View style={styles.text}>
-        <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {/* At most one line for each word, so that large text shrinks instead of splitting a word. */}
+        <AppText
+          variant="label"
+          numberOfLines={name.split(' ').length}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {name}
         </AppText>
         <AppText variant="subtitle" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
