@@ -1,0 +1,1 @@
+export { ImportPlaylistSheet as default } from '@/components/playlists/import-playlist-sheet';

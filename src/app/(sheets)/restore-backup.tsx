@@ -1,0 +1,1 @@
+export { RestoreBackupSheet as default } from '@/components/backup/restore-backup-sheet';
