@@ -14,6 +14,7 @@ import { browserApeDecoder } from './browser-ape-decoder';
 import { createBrowserAudio } from './browser-audio';
 import { browserSystemPlayer, createBrowserDeviceLibrary } from './browser-device-library';
 import { browserFilePicker, browserSingleFilePicker } from './browser-file-picker';
+import { browserFileSharer } from './browser-file-sharer';
 import { createBrowserFileStorage } from './browser-file-storage';
 import { browserMediaSession } from './browser-media-session';
 import { browserNetworkMonitor } from './browser-network-monitor';
@@ -34,6 +35,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     database: createExpoDatabase(),
     deviceLibrary: createBrowserDeviceLibrary(),
     filePicker: browserFilePicker,
+    fileSharer: browserFileSharer,
     fileStorage,
     keyValueStorage: AsyncStorage,
     localization: expoLocalization,

@@ -23,6 +23,7 @@ import { createNetInfoNetworkMonitor } from '@/services/network/netinfo-network-
 import { httpStreamProbe } from '@/services/radio/http-stream-probe';
 import { createNativeScheduler } from '@/services/scheduler/native-scheduler';
 import { timerScheduler } from '@/services/scheduler/timer-scheduler';
+import { expoFileSharer } from '@/services/sharing/expo-file-sharer';
 import { createNativeSystemPlayer } from '@/services/system-player/native-system-player';
 import { addBecomingNoisyListener } from '@modules/device-audio/becoming-noisy';
 import { systemPlayerModule } from '@modules/device-audio/system-player';
@@ -44,6 +45,7 @@ export function createDeviceServices(): AppServices {
     database: createExpoDatabase(dataDirectory.uri),
     deviceLibrary: nativeDeviceLibrary,
     filePicker: createExpoFilePicker(consoleLogger),
+    fileSharer: expoFileSharer,
     fileStorage,
     keyValueStorage: AsyncStorage,
     localization: expoLocalization,

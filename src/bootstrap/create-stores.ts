@@ -1,5 +1,6 @@
 import { createAlarmStore } from '@/stores/alarm/alarm-store';
 import type { AppStores } from '@/stores/app-stores';
+import { createBackupStore } from '@/stores/backup/backup-store';
 import { createDeviceLibraryStore } from '@/stores/device-library/device-library-store';
 import { createEqualizerStore } from '@/stores/equalizer/equalizer-store';
 import { createImportStore } from '@/stores/import/import-store';
@@ -31,7 +32,7 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
   const playlistQueries = createPlaylistQueries(context);
   const stationStore = await createStationStore(context, playerStore);
   const sleepStore = await createSleepStore(context, { playerStore, stationStore });
-  return {
+  const stores = {
     ...(await createAccountStores(context, { entitlementStore, playerStore, stationStore })),
     alarmStore: await createAlarmStore(context, { networkStore, playerStore, sleepStore }),
     deviceLibraryStore: createDeviceLibraryStore(context, playerStore),
@@ -50,4 +51,5 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
     stationStore,
     toastStore: context.toastStore,
   };
+  return { ...stores, backupStore: createBackupStore(context, stores) };
 }

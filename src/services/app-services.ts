@@ -15,6 +15,7 @@ import type { MediaSession } from './media-session/media-session';
 import type { NetworkMonitor } from './network/network-monitor';
 import type { StreamProbe } from './radio/stream-probe';
 import type { Scheduler } from './scheduler/scheduler';
+import type { FileSharer } from './sharing/file-sharer';
 import type { SystemPlayer } from './system-player/system-player';
 
 /** Everything that the app needs from its platform. An entry point passes it to registerApp. */
@@ -29,6 +30,7 @@ export interface AppServices extends BackendServices {
   database: Database;
   deviceLibrary: DeviceLibrary;
   filePicker: FilePicker;
+  fileSharer: FileSharer;
   /** Holds imports, downloads and artwork. */
   fileStorage: FileStorage;
   keyValueStorage: KeyValueStorage;

@@ -1,5 +1,6 @@
 import type { AccountStores } from './account/account-stores';
 import type { AlarmStore } from './alarm/alarm-store';
+import type { BackupStore } from './backup/backup-store';
 import type { DeviceLibraryStore } from './device-library/device-library-store';
 import type { EqualizerStore } from './equalizer/equalizer-store';
 import type { ImportStore } from './import/import-store';
@@ -19,6 +20,7 @@ import type { ToastStore } from './toast/toast-store';
 
 export interface AppStores extends AccountStores {
   alarmStore: AlarmStore;
+  backupStore: BackupStore;
   deviceLibraryStore: DeviceLibraryStore;
   entitlementStore: EntitlementStore;
   equalizerStore: EqualizerStore;

@@ -12,6 +12,7 @@ import { createFakeAudioDriver } from '@test/fakeAudioDriver';
 import { createFakeAudioSourceFactory } from '@test/fakeAudioSourceFactory';
 import { createFakeDeviceLibrary } from '@test/fakeDeviceLibrary';
 import { createFakeFilePicker, createFakeSingleFilePicker } from '@test/fakeFilePicker';
+import { createFakeFileSharer } from '@test/fakeFileSharer';
 import { createFakeKeyValueStorage } from '@test/fakeKeyValueStorage';
 import { createFakeLocalization } from '@test/fakeLocalization';
 import { createFakeMediaSession } from '@test/fakeMediaSession';
@@ -47,6 +48,7 @@ export async function createTestServices(rootDirectory: string, startTimeMs?: nu
     database: createSqlJsDatabase(await openSqlJsConnection()),
     deviceLibrary: createFakeDeviceLibrary(),
     filePicker: createFakeFilePicker(),
+    fileSharer: createFakeFileSharer(),
     fileStorage,
     keyValueStorage: createFakeKeyValueStorage(),
     localization: createFakeLocalization(),

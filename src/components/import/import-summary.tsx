@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
+import { CountTile, CountTileRow } from '@/components/ui/count-tile';
 import { Cover } from '@/components/ui/cover';
-import { Icon, type IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { formatCount, formatInteger } from '@/domain/text/format';
@@ -13,42 +12,7 @@ import {
   getProgressPercent,
   type ImportProgress,
 } from '@/stores/import/import-store';
-import type { ColorName } from '@/styles/colors';
-import { COMPACT_FONT_SCALE, GAPS, INSETS, RADII, SIZES } from '@/styles/metrics';
-
-interface CountTileProps {
-  label: string;
-  count: number;
-  icon: IconName;
-  iconColor: ColorName;
-}
-
-function CountTile({ label, count, icon, iconColor }: CountTileProps): ReactElement {
-  return (
-    <Card style={styles.tile}>
-      <View accessible role="group" aria-label={`${count} ${label.toLowerCase()}`}>
-        <View style={styles.tileHeader}>
-          <AppText
-            variant="title"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.flexibleText}
-          >
-            {formatInteger(count)}
-          </AppText>
-          <Icon name={icon} size={18} color={iconColor} />
-        </View>
-        <AppText
-          variant="subtitle"
-          color="secondaryText"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          {label}
-        </AppText>
-      </View>
-    </Card>
-  );
-}
+import { GAPS, INSETS, SIZES } from '@/styles/metrics';
 
 export function ImportSummary({ progress }: { progress: ImportProgress }): ReactElement {
   const percent = getProgressPercent(progress);
@@ -76,7 +40,7 @@ export function ImportSummary({ progress }: { progress: ImportProgress }): React
         />
       )}
       <View style={styles.section}>
-        <View style={styles.tiles}>
+        <CountTileRow>
           <CountTile
             label="Imported"
             count={progress.importedCount}
@@ -95,7 +59,7 @@ export function ImportSummary({ progress }: { progress: ImportProgress }): React
             icon="alert-circle"
             iconColor="errorText"
           />
-        </View>
+        </CountTileRow>
         {progress.skippedCount > 0 && (
           <AppText variant="subtitle" color="tertiaryText">
             Skipped files are already in your library.
@@ -111,7 +75,4 @@ const styles = StyleSheet.create({
   section: { gap: GAPS.tile, paddingHorizontal: INSETS.screen, paddingVertical: 6 },
   totals: { flexDirection: 'row', alignItems: 'baseline', gap: 5 },
   flexibleText: { flex: 1 },
-  tiles: { flexDirection: 'row', gap: GAPS.chip },
-  tile: { flex: 1, paddingHorizontal: 13, paddingVertical: 11, borderRadius: RADII.cover },
-  tileHeader: { flexDirection: 'row', alignItems: 'center' },
 });

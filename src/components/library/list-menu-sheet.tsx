@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 
+import { ExportPlaylistItem } from '@/components/playlists/export-playlist-item';
 import { PlaylistMenuItems } from '@/components/playlists/playlist-menu-items';
 import { MenuItem } from '@/components/ui/menu-item';
 import { Sheet, SheetScrollView } from '@/components/ui/sheet';
@@ -61,6 +62,7 @@ export function ListMenuSheet(): ReactElement {
         />
         <AddMenuItems list={list} />
         {isCollectionKind(list.kind) && <CollectionMenuItems kind={list.kind} id={list.id} />}
+        {list.kind === 'playlist' && <ExportPlaylistItem id={list.id} name={list.title} />}
         {list.kind === 'playlist' && <PlaylistMenuItems playlistId={list.id} />}
       </SheetScrollView>
     </Sheet>

@@ -8,6 +8,7 @@ import { Sheet, SheetScrollView } from '@/components/ui/sheet';
 import {
   formatAudioProperties,
   formatByteCount,
+  formatDate,
   formatInteger,
   formatPlaybackTime,
 } from '@/domain/text/format';
@@ -27,12 +28,6 @@ const SOURCE_LABELS: Record<TrackSource, string> = {
   deviceLibrary: 'Device Library',
   video: 'Video',
 };
-
-const dateFormat = new Intl.DateTimeFormat(undefined, {
-  day: 'numeric',
-  month: 'long',
-  year: 'numeric',
-});
 
 /** Values by label. A value that the track lacks is empty or null. */
 type Details = Record<string, string | number | null>;
@@ -57,7 +52,7 @@ function getFileDetails(track: Track): Details {
     Size: track.byteCount > 0 ? formatByteCount(track.byteCount) : null,
     Folder: track.folder,
     File: track.fileName,
-    Added: dateFormat.format(track.addedAt),
+    Added: formatDate(track.addedAt),
   };
 }
 

@@ -134,12 +134,21 @@ export function PlaylistsScreen(): ReactElement {
     <TabScreen
       title="Playlists"
       actions={
-        <IconButton
-          variant="header"
-          icon={isSearching ? 'close' : 'search'}
-          label={isSearching ? 'Close search' : 'Search playlists'}
-          onPress={() => setSearchText(isSearching ? null : '')}
-        />
+        <>
+          <IconButton
+            variant="header"
+            icon={isSearching ? 'close' : 'search'}
+            label={isSearching ? 'Close search' : 'Search playlists'}
+            onPress={() => setSearchText(isSearching ? null : '')}
+          />
+          <Button
+            variant="header"
+            icon="add"
+            label="Import"
+            aria-label="Import playlist"
+            onPress={() => router.push('/import-playlist')}
+          />
+        </>
       }
     >
       {isSearching && (

@@ -5,6 +5,7 @@ import { AboutRow } from '@/components/about/about-row';
 import { AccountCard } from '@/components/account/account-card';
 import { DeleteAccountCard } from '@/components/account/delete-account-card';
 import { AlarmRow } from '@/components/alarm/alarm-row';
+import { BackupCard } from '@/components/backup/backup-card';
 import { ClearCacheRow } from '@/components/cloud/clear-cache-row';
 import { EqualizerRow } from '@/components/equalizer/equalizer-row';
 import { PremiumCard } from '@/components/premium/premium-card';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement {
           <ClearCacheRow />
           <AboutRow />
         </RowCard>
+        <BackupCard />
         <DeleteAccountCard />
       </TabScrollView>
     </TabScreen>

@@ -2,6 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 import * as z from 'zod';
 
 import { cleanText, getIdentityKey } from '@/domain/text/normalize';
+import { createUniqueName } from '@/domain/text/unique-name';
 
 import { eqGainsSchema } from './gains';
 import { CUSTOM_PRESET, FREE_PRESETS, PREMIUM_PRESETS } from './presets';
@@ -39,11 +40,8 @@ export const userPresetsSchema = z
   .max(MAX_USER_PRESET_COUNT)
   .refine(hasUniqueIds, 'Each preset id must be unique');
 
-function isNameTaken(name: string, otherPresets: readonly UserPreset[]): boolean {
-  const nameKey = getIdentityKey(name);
-  return [...BUILT_IN_PRESETS, ...otherPresets].some(
-    (preset) => getIdentityKey(preset.name) === nameKey,
-  );
+function getNameKeys(userPresets: readonly UserPreset[]): Set<string> {
+  return new Set([...BUILT_IN_PRESETS, ...userPresets].map(({ name }) => getIdentityKey(name)));
 }
 
 /** Returns a message for the user, or null if a preset may have `name` beside `otherPresets`. */
@@ -51,7 +49,8 @@ export function getPresetNameError(
   name: string,
   otherPresets: readonly UserPreset[],
 ): string | null {
-  if (isNameTaken(name, otherPresets)) return 'A preset with this name already exists.';
+  const isNameTaken = getNameKeys(otherPresets).has(getIdentityKey(name));
+  if (isNameTaken) return 'A preset with this name already exists.';
   return presetNameSchema.safeParse(name).error?.issues[0]?.message ?? null;
 }
 
@@ -60,9 +59,5 @@ export function createUniquePresetName(
   baseName: string,
   otherPresets: readonly UserPreset[],
 ): string {
-  for (let copyNumber = 1; ; copyNumber++) {
-    const suffix = copyNumber === 1 ? '' : ` (${copyNumber})`;
-    const name = [...baseName].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
-    if (!isNameTaken(name, otherPresets)) return name;
-  }
+  return createUniqueName(baseName, MAX_NAME_LENGTH, getNameKeys(otherPresets));
 }

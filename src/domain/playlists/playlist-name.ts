@@ -1,6 +1,7 @@
 import { getIdentityKey } from '@/domain/text/normalize';
+import { createUniqueName } from '@/domain/text/unique-name';
 
-import { BUILT_IN_PLAYLIST_NAMES } from './playlist';
+import { BUILT_IN_PLAYLIST_NAMES, type PlaylistIdentity } from './playlist';
 
 const MAX_NAME_LENGTH = 80;
 
@@ -14,4 +15,20 @@ export function getPlaylistNameError(name: string, otherNames: string[]): string
   const usedNames = [...Object.values(BUILT_IN_PLAYLIST_NAMES), ...otherNames];
   const equalName = usedNames.find((usedName) => getIdentityKey(usedName) === nameKey);
   return equalName ? `You already have a playlist called “${equalName}”.` : null;
+}
+
+/** Returns a function that makes each `baseName` unique among `playlists` and its earlier results. */
+export function createPlaylistNameAllocator(
+  playlists: readonly PlaylistIdentity[],
+): (baseName: string) => string {
+  const usedNames = [
+    ...Object.values(BUILT_IN_PLAYLIST_NAMES),
+    ...playlists.map(({ name }) => name),
+  ];
+  const usedNameKeys = new Set(usedNames.map(getIdentityKey));
+  return (baseName) => {
+    const name = createUniqueName(baseName, MAX_NAME_LENGTH, usedNameKeys);
+    usedNameKeys.add(getIdentityKey(name));
+    return name;
+  };
 }

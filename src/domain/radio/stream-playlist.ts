@@ -2,6 +2,8 @@ import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
+import { iterateLines } from '@/domain/text/lines';
+
 import { parseStreamUrl } from './stream-url';
 
 const PLS_HEADER_PATTERN = /^\[playlist\]$/i;
@@ -27,6 +29,6 @@ function getEntries(lines: string[]): string[] {
 
 /** Returns the http(s) entries of a PLS or M3U playlist in order, and none for any other text. */
 export function parseStreamPlaylist(text: string, playlistUrl: string): string[] {
-  const lines = compact(text.split(/[\r\n]/).map((line) => line.trim()));
+  const lines = [...iterateLines(text)];
   return uniq(compact(getEntries(lines).map((entry) => parseStreamUrl(entry, playlistUrl))));
 }

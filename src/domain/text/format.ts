@@ -6,6 +6,16 @@ const BYTE_UNITS = ['bytes', 'kB', 'MB', 'GB'];
 const MIXED_CASE_FORMAT_LABELS: Record<string, string> = { opus: 'Opus', ogg: 'Ogg' };
 
 const integerFormat = new Intl.NumberFormat('en');
+const dateFormat = new Intl.DateTimeFormat(undefined, {
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+});
+
+/** "11 January 2027", in the phone's locale. */
+export function formatDate(timeMs: number): string {
+  return dateFormat.format(timeMs);
+}
 
 export function formatInteger(value: number): string {
   return integerFormat.format(value);

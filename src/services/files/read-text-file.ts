@@ -5,7 +5,7 @@ import type { ExternalFile } from './file-picker';
 import type { FileStorage } from './file-storage';
 import { readPickedFile } from './read-picked-file';
 
-const MAX_TEXT_BYTE_COUNT = 50_000_000;
+export const MAX_TEXT_BYTE_COUNT = 50_000_000;
 
 /**
  * Returns the text of a user's file, without its byte order mark. Rejects with a TextFileError if

@@ -10,17 +10,13 @@ import {
   getPresetNameError,
 } from '@/domain/equalizer/user-presets';
 import { cleanText } from '@/domain/text/normalize';
-import { TextFileError } from '@/domain/text/text-file-error';
-import { readTextFile } from '@/services/files/read-text-file';
 import type { EntitlementStore } from '@/stores/premium/entitlement-store';
 import type { StoreContext } from '@/stores/store-context';
+import { type FileResult, importTextFile } from '@/stores/text-file-actions';
 
 import { type EqualizerStateAccess, findPreset, getCustomChanges } from './equalizer-state';
 
 const PRESET_LIMIT_MESSAGE = `You can keep ${MAX_USER_PRESET_COUNT} presets. Delete one to add another.`;
-
-export type ProfileImportResult =
-  { outcome: 'imported' | 'cancelled' } | { outcome: 'failed'; message: string };
 
 export interface PresetActions {
   /** Also switches the equalizer on. Does nothing if the preset is locked. */
@@ -32,15 +28,15 @@ export interface PresetActions {
   /** Deleting the active preset keeps its gains as Custom, so the sound does not change. */
   deletePreset(presetId: string): void;
   /** Opens the system picker, then saves and selects the profile that the user chooses. */
-  importHeadphoneProfile(): Promise<ProfileImportResult>;
+  importHeadphoneProfile(): Promise<FileResult<void>>;
 }
 
 export function createPresetActions(
-  { fileStorage, logger, singleFilePicker, toastStore }: StoreContext,
+  context: StoreContext,
   entitlementStore: EntitlementStore,
   { getState, setState }: EqualizerStateAccess,
 ): PresetActions {
-  const { showToast } = toastStore.getState();
+  const { showToast } = context.toastStore.getState();
 
   function isPresetLimitReached(): boolean {
     return getState().userPresets.length >= MAX_USER_PRESET_COUNT;
@@ -96,19 +92,11 @@ export function createPresetActions(
 
     async importHeadphoneProfile() {
       if (isPresetLimitReached()) return { outcome: 'failed', message: PRESET_LIMIT_MESSAGE };
-      try {
-        const file = await singleFilePicker.pickFile();
-        if (!file) return { outcome: 'cancelled' };
-        const gains = parseHeadphoneProfile(await readTextFile(fileStorage, file));
-        const name = createUniquePresetName(getHeadphoneName(file.name), getState().userPresets);
+      return importTextFile(context, (text, fileName) => {
+        const gains = parseHeadphoneProfile(text);
+        const name = createUniquePresetName(getHeadphoneName(fileName), getState().userPresets);
         selectPreset(addPreset(name, gains).id);
-        return { outcome: 'imported' };
-      } catch (error) {
-        if (error instanceof TextFileError)
-          return { outcome: 'failed', message: error.userMessage };
-        logger.logError(error);
-        return { outcome: 'failed', message: 'That file couldn’t be opened. Try again.' };
-      }
+      });
     },
   };
 }

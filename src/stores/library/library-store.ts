@@ -26,7 +26,7 @@ import { createTrackActions, type TrackActions } from './track-actions';
 
 const collectionKindSchema = z.enum(COLLECTION_KINDS);
 
-const sortOrdersSchema = z.object({
+export const sortOrdersSchema = z.object({
   collectionOrders: z.record(collectionKindSchema.exclude(['all']), z.enum(COLLECTION_ORDERS)),
   trackOrders: z.record(collectionKindSchema, z.enum(TRACK_ORDERS)),
 });

@@ -17,10 +17,11 @@ import type { LibraryStore } from '@/stores/library/library-store';
 import type { StoreContext } from '@/stores/store-context';
 
 import { commitPlaylistChange, SAVE_FAILURE_MESSAGE } from './commit-playlist-change';
+import { createPlaylistFileActions, type PlaylistFileActions } from './playlist-file-actions';
 import { createPlaylistItemActions, type PlaylistItemActions } from './playlist-item-actions';
 import { invalidatePlaylistItems, type PlaylistQueries } from './playlist-queries';
 
-export interface PlaylistState extends PlaylistItemActions {
+export interface PlaylistState extends PlaylistFileActions, PlaylistItemActions {
   /** Fills the new playlist from `list`. Resolves to a message for the name field, or to null. */
   createPlaylist(name: string, list?: ListReference): Promise<string | null>;
   /** Resolves to a message for the name field, or to null. */
@@ -64,6 +65,7 @@ export function createPlaylistStore(
   }
 
   return createStore<PlaylistState>(() => ({
+    ...createPlaylistFileActions(context),
     ...createPlaylistItemActions(context, playlistQueries),
 
     createPlaylist(typedName, list) {

@@ -6,7 +6,7 @@ import { MAX_CROSSFADE_SEC } from '@/domain/playback/transition';
 import { persistStore } from '@/stores/persist-store';
 import type { StoreContext } from '@/stores/store-context';
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   themePreference: z.enum(['light', 'dark', 'system']),
   gapless: z.boolean(),
   crossfadeSec: z.number().min(0).max(MAX_CROSSFADE_SEC),
