@@ -101,6 +101,10 @@ test('long lists and long text', async ({ page }) => {
     ...LONG_ALBUM_TRACKS,
     ...FOLDER_NAMES.map((folder) => ({ folder, title: `${folder} sketch` })),
   ]);
+  await playSampleAlbum(page);
+  await getButton(page, 'Pause').tap();
+  await getTab(page, 'Library').tap();
+  await getTab(page, 'Folders').tap();
   await captureScreen(page, 'library-folders');
   await getButton(page, /^All songs/).tap();
   await captureScreen(page, 'all-songs');

@@ -15,6 +15,7 @@ import { createStylesHook } from '@/hooks/use-theme';
 import { RADII, SIZES } from '@/styles/metrics';
 
 const INDEX_WIDTH = 26;
+const MIN_LETTER_HEIGHT = 11;
 const MAX_LETTER_HEIGHT = 15.5;
 
 interface AlphabetIndexProps {
@@ -59,6 +60,8 @@ export function AlphabetIndex({ initials, onSelect }: AlphabetIndexProps): React
     valueText: selectedLetter,
     onChange: (startIndex) => selectStart(letterStarts[startIndex]),
   });
+  // A short screen draws every second letter. A touch between two still selects the omitted one.
+  const letterStep = letterHeight < MIN_LETTER_HEIGHT ? 2 : 1;
   const bubbleTop = (INDEX_LETTERS.indexOf(selectedLetter) + 0.5) * letterHeight - SIZES.button / 2;
 
   return (
@@ -70,7 +73,7 @@ export function AlphabetIndex({ initials, onSelect }: AlphabetIndexProps): React
         }
         style={styles.index}
       >
-        {INDEX_LETTERS.map((letter) => (
+        {INDEX_LETTERS.map((letter, letterIndex) => (
           <View key={letter} style={styles.letter}>
             <AppText
               variant="micro"
@@ -78,7 +81,7 @@ export function AlphabetIndex({ initials, onSelect }: AlphabetIndexProps): React
               allowFontScaling={false}
               style={styles.letterText}
             >
-              {letter}
+              {letterIndex % letterStep === 0 && letter}
             </AppText>
           </View>
         ))}
@@ -97,7 +100,7 @@ export function AlphabetIndex({ initials, onSelect }: AlphabetIndexProps): React
 const useStyles = createStylesHook((colors) => ({
   index: { flex: 1, width: INDEX_WIDTH, maxHeight: INDEX_LETTERS.length * MAX_LETTER_HEIGHT },
   letter: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  letterText: { fontSize: 10.5, lineHeight: 11 },
+  letterText: { fontSize: 10.5, height: MIN_LETTER_HEIGHT, lineHeight: MIN_LETTER_HEIGHT },
   bubble: {
     position: 'absolute',
     right: SIZES.button,

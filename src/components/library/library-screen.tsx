@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 
 import { CloudSegment } from '@/components/cloud/cloud-segment';
+import { CloudSortButton } from '@/components/cloud/cloud-sort-button';
 import { UploadButton } from '@/components/cloud/upload-button';
 import { DeviceLibrarySegment } from '@/components/device-library/device-library-segment';
 import { ImportButton } from '@/components/import/import-button';
@@ -79,6 +80,7 @@ export function LibraryScreen(): ReactElement {
               }
             />
           )}
+          {segment === 'cloud' && <CloudSortButton />}
           {segment === 'cloud' ? <UploadButton /> : <ImportButton />}
         </>
       }
