@@ -1,7 +1,7 @@
 import type { CatalogueStation } from '@functions/stations/station-index';
 
 /** The first segment of a station's path on the dev server. See station-routes.ts. */
-type StreamKind = 'mp3' | 'aac' | 'redirect' | 'pls' | 'm3u' | 'stalling' | 'dead' | 'ogg';
+type StreamKind = 'mp3' | 'aac' | 'redirect' | 'pls' | 'm3u' | 'stalling' | 'dead' | 'page';
 
 interface DevStation {
   name: string;
@@ -39,7 +39,7 @@ const DEV_STATIONS: DevStation[] = [
   { name: 'Morning Ledger', countryCode: 'IE', tags: 'news,talk' },
   { name: 'Stalling Stream', countryCode: 'GB', tags: 'faults', kind: 'stalling' },
   { name: 'Dead Stream', countryCode: 'GB', tags: 'faults', kind: 'dead' },
-  { name: 'Unsupported Stream', countryCode: 'GB', tags: 'faults', kind: 'ogg' },
+  { name: 'Unsupported Stream', countryCode: 'GB', tags: 'faults', kind: 'page' },
 ];
 
 /** Invented stations that play the sample music. `baseUrl` is where createStationRouter is mounted. */

@@ -14,6 +14,7 @@ function readMp3Frames(path: string): Buffer {
   return bytes.subarray(bytes.indexOf(MP3_FRAME_SYNC, bytes.indexOf(MP3_FRAME_SYNC) + 1));
 }
 
+/** The MP3 samples are all 64 kbit/s. */
 export function readMp3Songs(): Song[] {
   return SAMPLE_ALBUMS.filter(({ format }) => format === 'mp3').flatMap((album) =>
     album.trackTitles.map((title, index) => {

@@ -2,13 +2,10 @@ import { join } from 'node:path';
 
 import { type Request, Router, static as serveStatic } from 'express';
 
-import { SAMPLE_DIRECTORY } from '@dev/server/sample-routes';
-
 import { sendIcyStream } from './icy-stream';
 import { readAacSongs, readMp3Songs } from './songs';
 
 const STALL_AFTER_SEC = 8;
-const OGG_SAMPLE_PATH = 'CD rips/Casa Lenta/01 Siesta Street.ogg';
 
 function getStreamUrl(request: Request<{ index: string }>, kind: 'mp3' | 'dead'): string {
   return `http://${request.host}${request.baseUrl}/${kind}/${Number(request.params.index)}`;
@@ -44,7 +41,5 @@ export function createStationRouter(): Router {
       });
     })
     .get('/dead/:index', (_request, response) => response.sendStatus(503))
-    .get('/ogg/:index', (_request, response) =>
-      response.sendFile(OGG_SAMPLE_PATH, { root: SAMPLE_DIRECTORY }),
-    );
+    .get('/page/:index', (_request, response) => response.send('<h1>Not a stream</h1>'));
 }

@@ -1,15 +1,12 @@
 import sumBy from 'lodash/sumBy';
 
 import { getCountryName } from '@/domain/radio/station-labels';
+import type { StationFilterName } from '@/domain/radio/station-search';
 import { foldText } from '@/domain/text/normalize';
 
 import { createStationPredicate, matchStations } from './match-stations';
 import { getStationIndexes } from './posting-table';
-import type {
-  FilterChoicesRequest,
-  FilterChoicesResponse,
-  StationFilterName,
-} from './station-api-types';
+import type { FilterChoicesRequest, FilterChoicesResponse } from './station-api-types';
 import type { StationIndex } from './station-index';
 
 /** More than there are countries. Rarer tags are reached through `choiceQuery`. */

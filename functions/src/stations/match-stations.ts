@@ -1,13 +1,12 @@
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
+import { STATION_FILTER_NAMES, type StationSearch } from '@/domain/radio/station-search';
+
 import { findStationIndexes } from './posting-table';
 import { joinAdjacentWords, splitWords } from './search-terms';
-import type { StationFilterName, StationSearch } from './station-api-types';
 import type { StationIndex } from './station-index';
 import { type MatchMode, type QueryWord, scoreWord, type StationScores } from './word-scores';
-
-export const FILTER_NAMES = ['country', 'tag', 'codec'] as const satisfies StationFilterName[];
 
 /** Bounds the work of one request. Later words are ignored. */
 const MAX_QUERY_WORD_COUNT = 12;
@@ -26,7 +25,7 @@ export interface StationMatches {
 
 function applyFilters(index: StationIndex, search: StationSearch): number[] {
   let stationIndexes = range(index.stationCount);
-  for (const name of FILTER_NAMES.filter((filterName) => search[filterName] !== '')) {
+  for (const name of STATION_FILTER_NAMES.filter((filterName) => search[filterName] !== '')) {
     const isSelected = createStationPredicate(
       index,
       findStationIndexes(index.filters[name], search[name]),

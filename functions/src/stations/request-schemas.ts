@@ -1,19 +1,14 @@
 import * as z from 'zod';
 
+import { MAX_STATION_QUERY_LENGTH, STATION_FILTER_NAMES } from '@/domain/radio/station-search';
 import { getIdentityKey } from '@/domain/text/normalize';
 
-import { FILTER_NAMES } from './match-stations';
-import type {
-  FilterChoicesRequest,
-  SearchStationsRequest,
-  StationApiLimits,
-} from './station-api-types';
+import type { FilterChoicesRequest, SearchStationsRequest } from './station-api-types';
 import { STATION_CODECS } from './station-index';
 
-const MAX_QUERY_LENGTH: StationApiLimits['maxQueryLength'] = 100;
 const MAX_PAGE_SIZE = 50;
 
-const textSchema = z.string().trim().max(MAX_QUERY_LENGTH);
+const textSchema = z.string().trim().max(MAX_STATION_QUERY_LENGTH);
 
 const stationSearchSchema = z.object({
   query: textSchema.default(''),
@@ -37,6 +32,6 @@ export const searchStationsSchema: z.ZodType<SearchStationsRequest> = stationSea
 });
 
 export const filterChoicesSchema: z.ZodType<FilterChoicesRequest> = stationSearchSchema.extend({
-  filter: z.enum(FILTER_NAMES),
+  filter: z.enum(STATION_FILTER_NAMES),
   choiceQuery: textSchema.default(''),
 });

@@ -1,14 +1,5 @@
+import type { StationFilterName, StationSearch } from '@/domain/radio/station-search';
 import type { Station } from '@/domain/station';
-
-export type StationFilterName = 'country' | 'tag' | 'codec';
-
-/** An empty string restricts nothing. */
-export type StationSearch = Record<'query' | StationFilterName, string>;
-
-/** The app declares its copy of a limit with this type, so that the two cannot differ. */
-export interface StationApiLimits {
-  maxQueryLength: 100;
-}
 
 /** GET searchStations */
 export interface SearchStationsRequest extends StationSearch {

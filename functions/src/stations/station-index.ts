@@ -3,11 +3,11 @@ import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import chunk from 'lodash/chunk';
 
 import { getCountryName } from '@/domain/radio/station-labels';
+import type { StationFilterName } from '@/domain/radio/station-search';
 import type { Station } from '@/domain/station';
 
 import { createPostingTable, getOffsets, type PostingTable } from './posting-table';
 import { joinAdjacentWords, splitWords } from './search-terms';
-import type { StationFilterName } from './station-api-types';
 
 /** HLS stands for an HLS stream whose audio codec the directory could not identify. */
 export const STATION_CODECS = ['MP3', 'AAC', 'AAC+', 'HLS'];

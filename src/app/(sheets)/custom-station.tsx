@@ -1,0 +1,1 @@
+export { CustomStationSheet as default } from '@/components/radio/custom-station-sheet';

@@ -1,0 +1,1 @@
+export { StationFilterSheet as default } from '@/components/radio/station-filter-sheet';

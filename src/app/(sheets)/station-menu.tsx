@@ -1,0 +1,1 @@
+export { StationMenuSheet as default } from '@/components/radio/station-menu-sheet';
