@@ -45,7 +45,7 @@ test('plays from Icecast', async (context) => {
   await assertToneIsAudible(await playStream(context, icecast.streamUrl));
 });
 
-for (const title of ["A - It's Late"]) {
+for (const title of ["A - It's Late", 'Björk - Jóga']) {
   test(`shows the title "${title}" from Icecast`, async (context) => {
     const icecast = await startIcecast(context);
     await icecast.setSongTitle(title);
@@ -56,6 +56,18 @@ for (const title of ["A - It's Late"]) {
     assert.equal(app.playerStore.getState().streamTitle, title);
   });
 }
+
+test('shows a title that is sent in UTF-8', async (context) => {
+  const songs = [{ ...MP3_STREAM.songs[0], title: 'Кино - Звезда' }];
+  const server = await serveStation(context, (request, response) =>
+    sendIcyStream(request, response, { ...MP3_STREAM, songs }),
+  );
+
+  const app = await playStream(context, server.url);
+  await waitUntil(() => app.playerStore.getState().streamTitle !== null);
+
+  assert.equal(app.playerStore.getState().streamTitle, 'Кино - Звезда');
+});
 
 test('plays an AAC stream', async (context) => {
   const stream = createToneStream('tone.aac', 'audio/aac');

@@ -8,6 +8,8 @@ test.each([
   ["StreamTitle='A - Rockin';StreamUrl='';\0\0", 'A - Rockin'],
   ["StreamTitle='A - Rockin'';StreamUrl='http://a.example/';", "A - Rockin'"],
   ["StreamTitle='Guns N'; Roses - Patience';", "Guns N'; Roses - Patience"],
+  ["StreamTitle='J\xf3ga';", 'Jóga'],
+  ["StreamTitle='J\xc3\xb3ga';", 'Jóga'],
   ["StreamTitle=' - ';", null],
   ["StreamTitle='';", null],
   ['', null],
