@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { getButton, measureOutputPeak, test } from './support/preview';
 import { getStationRow, openRadio, playStation } from './support/radio';
+import { longPressElement } from './support/touch';
 
 test.beforeEach(({ page }) => openRadio(page));
 
@@ -21,6 +22,12 @@ test('a dead station offers Retry', async ({ page }) => {
   await playStation(page, 'Dead Stream');
 
   await expect(getButton(page, 'Retry')).toBeVisible();
+});
+
+test('a long press on a station opens its menu', async ({ page }) => {
+  await longPressElement(getStationRow(page, 'Night Harbour FM'));
+
+  await expect(getButton(page, 'Play next')).toBeVisible();
 });
 
 test('acceptance check 10: offline, Radio shows "No connection" with the favourites', async ({

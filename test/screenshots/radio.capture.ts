@@ -80,5 +80,6 @@ test('radio failures', async ({ page }) => {
   await captureScreen(page, 'radio-error');
   await openRadio(page);
   await getButton(page, 'Retry').waitFor();
+  await getButton(page, 'Retry').evaluate((button) => button.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'radio-new-error');
 });

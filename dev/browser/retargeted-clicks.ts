@@ -1,0 +1,13 @@
+/**
+ * A browser ends a touch with a click on whatever is under the finger by then, which after a long
+ * press is the sheet that it opened. A phone does not.
+ */
+export function preventRetargetedClicks(): void {
+  addEventListener('touchend', (event) => {
+    const touch = event.changedTouches[0];
+    const button = (event.target as Element).closest('[role="button"]');
+    if (!touch || !button || !event.cancelable) return;
+    if (!button.contains(document.elementFromPoint(touch.clientX, touch.clientY)))
+      event.preventDefault();
+  });
+}
