@@ -73,7 +73,8 @@ function matchWords(
     const isOptional = mode === 'lenient' && GENERIC_WORDS.includes(queryWord.word);
     if (!isOptional) stationIndexes = stationIndexes.filter((stationIndex) => scores[stationIndex]);
     for (const stationIndex of stationIndexes) {
-      textScores[stationIndex]! += weight * scores[stationIndex]!;
+      textScores[stationIndex] =
+        (textScores[stationIndex] ?? 0) + weight * (scores[stationIndex] ?? 0);
     }
   }
   return {

@@ -96,7 +96,12 @@ function scoreTypos(scores: StationScores, table: PostingTable, word: string): v
   scoreKeys(scores, table, keyIndexes, word, MATCH_SCORES.typo);
 }
 
-function scoreKey(scores: StationScores, table: PostingTable, key: string, score: number): void {
+function scoreExactKey(
+  scores: StationScores,
+  table: PostingTable,
+  key: string,
+  score: number,
+): void {
   raiseScores(scores, findStationIndexes(table, key), score);
 }
 
@@ -119,16 +124,16 @@ export function scoreWord(
 ): StationScores {
   const scores = new Float32Array(stationCount);
   const mayBePartial = isLast || mode === 'lenient';
-  const scoreText = mayBePartial ? scorePrefixes : scoreKey;
+  const scoreText = mayBePartial ? scorePrefixes : scoreExactKey;
   scoreText(scores, nameWords, word, MATCH_SCORES.word);
   scoreText(scores, joinedNameWords, word, MATCH_SCORES.joinedWords);
-  scoreKey(scores, topicWords, word, MATCH_SCORES.topic);
+  scoreExactKey(scores, topicWords, word, MATCH_SCORES.topic);
   for (const phrase of phrases) {
     scorePrefixes(scores, nameWords, phrase, MATCH_SCORES.phrase);
     scorePrefixes(scores, joinedNameWords, phrase, MATCH_SCORES.phrase);
   }
   if (NUMBER_WORDS.includes(word)) {
-    scoreKey(scores, nameWords, String(NUMBER_WORDS.indexOf(word)), MATCH_SCORES.word);
+    scoreExactKey(scores, nameWords, String(NUMBER_WORDS.indexOf(word)), MATCH_SCORES.word);
   }
   if (mayBePartial && word.length >= MIN_INFIX_LENGTH) scoreInfixes(scores, nameWords, word);
   if (mode === 'lenient' && word.length >= MIN_TYPO_WORD_LENGTH && !/\d/.test(word)) {

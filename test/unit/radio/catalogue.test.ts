@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { createCatalogue } from '@functions/stations/catalogue/create-catalogue';
+import { loadCatalogue } from '@functions/stations/catalogue/load-catalogue';
 import { parsePublicUrl } from '@functions/stations/catalogue/public-url';
 import {
   dumpRowSchema,
@@ -129,5 +130,32 @@ describe('the dump file', () => {
     writeFileSync(dumpPath, '{"stationuuid":"a"}\n{"stationuuid":');
 
     expect(() => readStationDump(dumpPath)).toThrow('Line 2 of');
+  });
+});
+
+describe('STATION_DUMP', () => {
+  let dumpPath: string;
+
+  beforeEach(() => {
+    dumpPath = join(createTemporaryDirectory(), 'stations.jsonl');
+    jest.replaceProperty(process, 'env', { STATION_DUMP: dumpPath });
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('selects the dump', () => {
+    writeStationDump(dumpPath, [createRow('a')]);
+
+    expect(loadCatalogue()).toMatchObject([{ stationId: 'a' }]);
+  });
+
+  test('must name a file', () => {
+    expect(loadCatalogue).toThrow('which does not exist');
+  });
+
+  test('must hold a playable station', () => {
+    writeStationDump(dumpPath, [createRow('a', { lastcheckok: 0 })]);
+
+    expect(loadCatalogue).toThrow('has no playable station');
   });
 });
