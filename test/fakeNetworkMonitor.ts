@@ -8,6 +8,7 @@ export function createFakeNetworkMonitor(isInitiallyOnline = true) {
       listener(isOnline);
       return emitter.subscribe(listener);
     },
+    refreshState: async () => emitter.emit(isOnline),
     setOnline(value: boolean) {
       isOnline = value;
       emitter.emit(value);

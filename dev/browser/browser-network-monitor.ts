@@ -8,4 +8,5 @@ export const browserNetworkMonitor: NetworkMonitor = {
     listener(navigator.onLine);
     return () => controller.abort();
   },
+  refreshState: async () => dispatchEvent(new Event(navigator.onLine ? 'online' : 'offline')),
 };

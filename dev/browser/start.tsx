@@ -8,6 +8,7 @@ import { claimFirstLaunch, importSamples } from '@dev/samples/import-samples';
 
 import { createBrowserServices } from './create-browser-services';
 import { acquireDatabaseLock } from './database-lock';
+import { preventRetargetedClicks } from './retargeted-clicks';
 
 function SecondTabNotice(): ReactElement | null {
   if (!useAppFonts()) return null;
@@ -30,4 +31,5 @@ async function startPreview(): Promise<void> {
   Object.assign(globalThis, { duskdial: app });
 }
 
+preventRetargetedClicks();
 startPreview().catch(console.error);

@@ -12,6 +12,7 @@ import { createPlayerStore } from '@/stores/player/player-store';
 import { createPlaylistQueries } from '@/stores/playlists/playlist-queries';
 import { createPlaylistStore } from '@/stores/playlists/playlist-store';
 import { createEntitlementStore } from '@/stores/premium/entitlement-store';
+import { createStationSearchStore } from '@/stores/radio/station-search-store';
 import { createStationStore } from '@/stores/radio/station-store';
 import { createSettingsStore } from '@/stores/settings/settings-store';
 import { createSleepStore } from '@/stores/sleep/sleep-store';
@@ -48,6 +49,7 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
     positionStore,
     settingsStore,
     sleepStore,
+    stationSearchStore: await createStationSearchStore(context),
     stationStore,
     toastStore: context.toastStore,
   };

@@ -12,6 +12,7 @@ import type { PlayerStore } from './player/player-store';
 import type { PlaylistQueries } from './playlists/playlist-queries';
 import type { PlaylistStore } from './playlists/playlist-store';
 import type { EntitlementStore } from './premium/entitlement-store';
+import type { StationSearchStore } from './radio/station-search-store';
 import type { StationStore } from './radio/station-store';
 import type { SettingsStore } from './settings/settings-store';
 import type { SleepStore } from './sleep/sleep-store';
@@ -34,6 +35,7 @@ export interface AppStores extends AccountStores {
   positionStore: PositionStore;
   settingsStore: SettingsStore;
   sleepStore: SleepStore;
+  stationSearchStore: StationSearchStore;
   stationStore: StationStore;
   toastStore: ToastStore;
 }

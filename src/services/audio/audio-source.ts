@@ -20,7 +20,7 @@ export interface AudioSource {
   pause(): void;
   seek(positionSec: number): void;
   getPositionSec(): number;
-  /** Returns the latest raw ICY block of a stream, such as `StreamTitle='A - B';`. */
+  /** Returns the latest ICY block of a stream, one character a byte, such as `StreamTitle='A - B';`. */
   getIcyMetadata?(): string;
   /** Releases the decoder. No event follows. */
   close(): void;

@@ -1,4 +1,4 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 
 import type { NetworkMonitor } from './network-monitor';
 
@@ -7,5 +7,6 @@ export function createNetInfoNetworkMonitor(): NetworkMonitor {
   configure({ reachabilityShouldRun: () => false });
   return {
     subscribe: (listener) => addEventListener((state) => listener(state.isConnected !== false)),
+    refreshState: refresh,
   };
 }

@@ -2,6 +2,8 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import type { Locator } from '@playwright/test';
 
+import { getEmulationSession } from './connection';
+
 const MOVE_STEP_COUNT = 12;
 const FRAME_MS = 16;
 const LONG_PRESS_MS = 700;
@@ -11,7 +13,7 @@ export async function dragTouch(locator: Locator, { deltaX = 0, deltaY = 0, hold
   // Waits until the element is visible and no longer moving.
   await locator.scrollIntoViewIfNeeded();
   const box = (await locator.boundingBox())!;
-  const session = await locator.page().context().newCDPSession(locator.page());
+  const session = await getEmulationSession(locator.page());
   const getPoint = (progress: number) => ({
     x: box.x + box.width / 2 + deltaX * progress,
     y: box.y + box.height / 2 + deltaY * progress,
@@ -29,7 +31,6 @@ export async function dragTouch(locator: Locator, { deltaX = 0, deltaY = 0, hold
     await delay(FRAME_MS);
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
 }
 
 export function longPressElement(locator: Locator) {
