@@ -5,7 +5,8 @@ export const browserNetworkMonitor: NetworkMonitor = {
     const controller = new AbortController();
     addEventListener('online', () => listener(true), { signal: controller.signal });
     addEventListener('offline', () => listener(false), { signal: controller.signal });
-    listener(navigator.onLine);
+    // navigator.onLine is false on a machine with only loopback, where the emulators are reachable.
+    listener(true);
     return () => controller.abort();
   },
   refreshState: async () => dispatchEvent(new Event(navigator.onLine ? 'online' : 'offline')),

@@ -96,6 +96,23 @@ describe('Now Playing', () => {
     expect(await screen.findByRole('button', { name: 'Shuffle on' })).toBeOnTheScreen();
   });
 
+  test('the heart adds the track to Favourites', async () => {
+    await openPlayer();
+
+    await pressButton('Add to Favourites');
+
+    expect(await screen.findByRole('button', { name: 'Remove from Favourites' })).toBeOnTheScreen();
+  });
+
+  test('"Go to album" in the menu closes the player onto the album', async () => {
+    await openPlayer({ tracks: [{ title: 'A', album: 'Tides' }] });
+
+    await pressButton('More options');
+    await pressButton('Go to album');
+
+    expect(await screen.findByRole('button', { name: 'Shuffle Tides' })).toBeOnTheScreen();
+  });
+
   test('a stalled source shows that it is loading', async () => {
     const app = await openPlayer();
 

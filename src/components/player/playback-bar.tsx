@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FavouriteStationButton } from '@/components/radio/favourite-station-button';
 import { FloatingBar } from '@/components/shell/floating-bar';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
@@ -23,56 +24,70 @@ function PositionRing({ media }: { media: Media }): ReactElement {
   return <ProgressRing size={RING_SIZE} progress={durationMs > 0 ? positionMs / durationMs : 1} />;
 }
 
+function MediaSummary({ media }: { media: Media }): ReactElement {
+  const streamTitle = useStoreState('playerStore', (state) => state.streamTitle);
+  const hasFailed = useStoreState('playerStore', (state) => state.status === 'error');
+  const title = getMediaTitle(media);
+  const subtitle = hasFailed ? 'Couldn’t play' : getMediaSubtitle(media, streamTitle);
+  return (
+    <Touchable
+      aria-label={`Open Now Playing: ${title}, ${subtitle}`}
+      onPress={() => router.navigate('/player')}
+      style={styles.summary}
+    >
+      <PositionRing media={media} />
+      <View style={styles.cover}>
+        <MediaCover media={media} size={COVER_SIZE} radius={RADII.capsule} />
+      </View>
+      <View style={styles.text}>
+        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {title}
+        </AppText>
+        <AppText
+          variant="subtitle"
+          color={hasFailed ? 'errorText' : 'secondaryText'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {media.kind === 'station' && !hasFailed && (
+            <AppText variant="caption" color="accentText">
+              {'LIVE · '}
+            </AppText>
+          )}
+          {subtitle}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
 /** The bar above the tabs, shown whenever there is a queue. */
 export function PlaybackBar(): ReactElement | null {
   const { togglePlayback, skipToNext } = useStores().playerStore.getState();
   const media = useStoreState('playerStore', (state) => state.currentMedia);
-  const streamTitle = useStoreState('playerStore', (state) => state.streamTitle);
-  const hasFailed = useStoreState('playerStore', (state) => state.status === 'error');
   const isActive = useStoreState('playerStore', isPlaybackActive);
   const canSkip = useStoreState('playerStore', hasNextItem);
   if (!media) return null;
-
-  const title = getMediaTitle(media);
-  const subtitle = hasFailed ? 'Couldn’t play' : getMediaSubtitle(media, streamTitle);
   return (
     <FloatingBar style={styles.bar}>
-      <Touchable
-        aria-label={`Open Now Playing: ${title}, ${subtitle}`}
-        onPress={() => router.navigate('/player')}
-        style={styles.summary}
-      >
-        <PositionRing media={media} />
-        <View style={styles.cover}>
-          <MediaCover media={media} size={COVER_SIZE} radius={RADII.capsule} />
-        </View>
-        <View style={styles.text}>
-          <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {title}
-          </AppText>
-          <AppText
-            variant="subtitle"
-            color={hasFailed ? 'errorText' : 'secondaryText'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {subtitle}
-          </AppText>
-        </View>
-      </Touchable>
+      <MediaSummary media={media} />
       <IconButton
         icon={isActive ? 'pause' : 'play'}
         iconSize={26}
         label={isActive ? 'Pause' : 'Play'}
         onPress={() => void togglePlayback()}
       />
-      <IconButton
-        icon="play-skip-forward"
-        iconSize={20}
-        label="Next"
-        disabled={!canSkip}
-        onPress={() => void skipToNext()}
-      />
+      {media.kind === 'station' ? (
+        <FavouriteStationButton station={media.station} />
+      ) : (
+        <IconButton
+          icon="play-skip-forward"
+          iconSize={20}
+          label="Next"
+          disabled={!canSkip}
+          onPress={() => void skipToNext()}
+        />
+      )}
     </FloatingBar>
   );
 }

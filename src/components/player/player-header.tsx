@@ -1,14 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { openStationMenu } from '@/components/radio/station-navigation';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { closeScreen } from '@/components/ui/navigation';
+import type { Media } from '@/domain/media';
 import { getCurrentItem } from '@/domain/queue/queue';
 import { useStoreState } from '@/hooks/use-app';
-import { COMPACT_FONT_SCALE, GAPS, SIZES } from '@/styles/metrics';
+import { COMPACT_FONT_SCALE, GAPS } from '@/styles/metrics';
 
-export function PlayerHeader({ menuButton }: { menuButton?: ReactNode }): ReactElement {
+function openMenu(media: Media): void {
+  if (media.kind === 'station') openStationMenu(media.station);
+  else router.push({ pathname: '/track-menu', params: { trackId: media.track.id } });
+}
+
+export function PlayerHeader(): ReactElement {
+  const media = useStoreState('playerStore', (state) => state.currentMedia);
   const item = useStoreState('playerStore', getCurrentItem);
   return (
     <View style={styles.header}>
@@ -27,7 +36,13 @@ export function PlayerHeader({ menuButton }: { menuButton?: ReactNode }): ReactE
           </AppText>
         </View>
       )}
-      <View style={styles.menu}>{menuButton}</View>
+      {media && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="More options"
+          onPress={() => openMenu(media)}
+        />
+      )}
     </View>
   );
 }
@@ -35,5 +50,4 @@ export function PlayerHeader({ menuButton }: { menuButton?: ReactNode }): ReactE
 const styles = StyleSheet.create({
   header: { height: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: GAPS.row },
   origin: { flex: 1, alignItems: 'center' },
-  menu: { width: SIZES.touchTarget },
 });

@@ -23,11 +23,19 @@ export function AppText({
   return (
     <Text
       {...props}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, isTabular && styles.tabular, style]}
+      style={[
+        styles.text,
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        isTabular && styles.tabular,
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // An Arabic or Hebrew title aligns with the rest of its row.
+  text: { textAlign: 'left' },
   tabular: { fontVariant: ['tabular-nums'] },
 });
