@@ -53,11 +53,16 @@ export function deleteCloudFile(executor: SqlExecutor, key: string): Promise<voi
   return executor.executeStatement('DELETE FROM cloudFiles WHERE key = ?', [key]);
 }
 
-/** Deletes the account's listing, cloud tracks and downloads. */
-export async function deleteOwnerRows(transaction: SqlExecutor, ownerId: string): Promise<void> {
+/** Deletes the account's listing, cloud tracks and downloads. Returns the ids of those tracks. */
+export async function deleteOwnerRows(
+  transaction: SqlExecutor,
+  ownerId: string,
+): Promise<string[]> {
   await replaceCloudFiles(transaction, ownerId, []);
   const sql = `SELECT id FROM tracks WHERE ownerId = ? AND source = 'cloud'`;
-  await deleteTracks(transaction, await selectIds(transaction, sql, [ownerId]));
+  const trackIds = await selectIds(transaction, sql, [ownerId]);
+  await deleteTracks(transaction, trackIds);
+  return trackIds;
 }
 
 /** Changes nothing if an import has made the track local in the meantime. */

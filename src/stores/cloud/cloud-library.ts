@@ -2,6 +2,7 @@ import { CloudError } from '@/domain/cloud/cloud-error';
 import { createEmitter, type Unsubscribe } from '@/services/async/emitter';
 import { createTaskQueue } from '@/services/async/task-queue';
 import {
+  deleteOwnerRows,
   selectActiveUserId,
   selectHiddenTrackIds,
   selectMissingArtwork,
@@ -22,6 +23,8 @@ export interface CloudLibrary {
   /** Runs `writeRows`, then makes the tracks agree with the cloud files, in one transaction. */
   commitChange(writeRows?: WriteRows): Promise<void>;
   activateOwner(ownerId: string | null): Promise<void>;
+  /** Deletes the account's listing, cloud tracks and downloads, and every cached stream. */
+  deleteOwner(ownerId: string): Promise<void>;
   /** Works in the background. A cover that fails is requested again by the next call. */
   downloadCovers(ownerId: string, signal: AbortSignal): void;
   /** Reports the cloud tracks that commitChange deleted because their file is gone. */
@@ -29,7 +32,7 @@ export interface CloudLibrary {
 }
 
 export function createCloudLibrary(context: StoreContext, playerStore: PlayerStore): CloudLibrary {
-  const { database, libraryStorage, logger, queryClient } = context;
+  const { database, libraryStorage, logger, playbackCache, queryClient } = context;
   const deletionEmitter = createEmitter<string[]>();
   const enqueueOwnerChange = createTaskQueue();
   const enqueueCoverDownload = createTaskQueue();
@@ -61,6 +64,15 @@ export function createCloudLibrary(context: StoreContext, playerStore: PlayerSto
     await removeFromQueue(await selectHiddenTrackIds(database));
   }
 
+  async function deleteOwner(ownerId: string): Promise<void> {
+    let deletedTrackIds: string[] = [];
+    await commitChange(async (transaction) => {
+      deletedTrackIds = await deleteOwnerRows(transaction, ownerId);
+    });
+    await removeFromQueue(deletedTrackIds);
+    await playbackCache.clearFiles();
+  }
+
   async function downloadCovers(ownerId: string, signal: AbortSignal): Promise<void> {
     for (const missingArtwork of await selectMissingArtwork(database, ownerId)) {
       if (signal.aborted) return;
@@ -77,6 +89,7 @@ export function createCloudLibrary(context: StoreContext, playerStore: PlayerSto
 
   return {
     commitChange,
+    deleteOwner,
     subscribeToDeletions: deletionEmitter.subscribe,
     activateOwner: (ownerId) => enqueueOwnerChange(() => activateOwner(ownerId)),
     downloadCovers(ownerId, signal) {

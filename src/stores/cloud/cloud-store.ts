@@ -8,7 +8,6 @@ import {
 import { createTaskQueue } from '@/services/async/task-queue';
 import {
   deleteCloudFile,
-  deleteOwnerRows,
   insertCloudFiles,
   replaceCloudFiles,
   unmarkDownloaded,
@@ -47,10 +46,8 @@ const SIGNED_OUT_STATE = { ownerId: null, usage: null, isRefreshing: false, fail
 export function createCloudStore(context: StoreContext, playerStore: PlayerStore): CloudStore {
   const { logger, mediaStore } = context;
   const { showError, showToast } = context.toastStore.getState();
-  const { activateOwner, commitChange, downloadCovers, subscribeToDeletions } = createCloudLibrary(
-    context,
-    playerStore,
-  );
+  const { activateOwner, commitChange, deleteOwner, downloadCovers, subscribeToDeletions } =
+    createCloudLibrary(context, playerStore);
   // A listing that was requested before an upload or a deletion must be saved before it.
   const enqueueTask = createTaskQueue();
   let sessionController = new AbortController();
@@ -139,8 +136,7 @@ export function createCloudStore(context: StoreContext, playerStore: PlayerStore
         downloadCovers(ownerId, signal);
       },
 
-      deleteOwnerData: (ownerId) =>
-        enqueueTask(() => commitChange((transaction) => deleteOwnerRows(transaction, ownerId))),
+      deleteOwnerData: (ownerId) => enqueueTask(() => deleteOwner(ownerId)),
     };
   });
 }

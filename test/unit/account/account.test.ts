@@ -12,10 +12,12 @@ import {
   downloadTrack,
   launchWithCloudTracks,
   launchWithUploads,
+  playVisibleTracks,
   selectVisibleTracks,
 } from '@test/support/cloud';
 import { createTestServices } from '@test/support/create-test-services';
 import { listStoredPaths } from '@test/support/import';
+import { getQueuedIds } from '@test/support/playback';
 import { createTemporaryDirectory } from '@test/support/temporary-directory';
 import { launchTestApp } from '@test/support/test-app';
 
@@ -53,6 +55,11 @@ test('a build without Firebase settings reports that it is not configured', asyn
 });
 
 describe('deleting the account', () => {
+  async function deletePremiumAccount(app) {
+    await app.accountStore.getState().deleteAccount(PREMIUM_USER.password);
+    await flushPromises();
+  }
+
   test('needs the password', async () => {
     const app = await launchWithAccount(FREE_USER);
 
@@ -64,17 +71,34 @@ describe('deleting the account', () => {
     const app = await launchWithCloudTracks(['A']);
     await downloadTrack(app, 'A');
 
-    await app.accountStore.getState().deleteAccount(PREMIUM_USER.password);
-    await flushPromises();
+    await deletePremiumAccount(app);
 
     expect(await listStoredPaths(app, ['downloads'])).toEqual([]);
+  });
+
+  test('takes its cloud tracks out of the queue', async () => {
+    const app = await launchWithCloudTracks(['A', 'B']);
+    await playVisibleTracks(app, 'A');
+
+    await deletePremiumAccount(app);
+
+    expect(getQueuedIds(app)).toEqual([]);
+  });
+
+  test('deletes its cached streams', async () => {
+    const app = await launchWithCloudTracks(['A', 'B']);
+    await playVisibleTracks(app, 'A');
+    await playVisibleTracks(app, 'B');
+
+    await deletePremiumAccount(app);
+
+    expect(await app.context.playbackCache.getByteCount()).toBe(0);
   });
 
   test('keeps imported music', async () => {
     const app = await launchWithUploads(['A']);
 
-    await app.accountStore.getState().deleteAccount(PREMIUM_USER.password);
-    await flushPromises();
+    await deletePremiumAccount(app);
 
     expect(await selectVisibleTracks(app)).toMatchObject([{ id: 'A', cloudKey: null }]);
     expect(await listStoredPaths(app)).toEqual(['tracks/A.flac']);
