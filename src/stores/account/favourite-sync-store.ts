@@ -67,20 +67,23 @@ export function createFavouriteSyncStore(
       return records;
     }
 
+    function switchOwner(ownerId: string | null): void {
+      if (get().ownerId !== null) {
+        const removedIds = stationStore.getState().favourites.map(({ stationId }) => stationId);
+        applyChanges({ added: [], removedIds });
+      }
+      set({ ownerId });
+      if (ownerId !== null) storeChanges(ownerId, stationStore.getState().favourites);
+    }
+
     return {
       ownerId: null,
       recordsByOwnerId: {},
 
       setOwner(ownerId) {
-        if (ownerId === get().ownerId) return;
-        if (get().ownerId !== null) {
-          const removedIds = stationStore.getState().favourites.map(({ stationId }) => stationId);
-          applyChanges({ added: [], removedIds });
-        }
-        set({ ownerId });
-        if (ownerId === null) return;
-        storeChanges(ownerId, stationStore.getState().favourites);
-        applyChanges(getFavouriteChanges(getRecords(ownerId)));
+        if (ownerId !== get().ownerId) switchOwner(ownerId);
+        // Also for the same account at launch, which restores a list that could not be read.
+        if (ownerId !== null) applyChanges(getFavouriteChanges(getRecords(ownerId)));
       },
 
       recordChanges(stations) {

@@ -132,3 +132,11 @@ test('an unsent favourite returns when its owner signs in again', async () => {
 
   expect(getFavouriteNames(app)).toEqual(['Jazz']);
 });
+
+test('the favourites return after their stored list became unreadable', async () => {
+  const app = await launchWithAccount(FREE_USER);
+  await toggleFavourite(app, 'Jazz');
+  await app.services.keyValueStorage.setItem('stations', '{');
+
+  expect(getFavouriteNames(await relaunchWithAccount(app))).toEqual(['Jazz']);
+});
