@@ -19,7 +19,7 @@ export interface AlarmRinger {
   startRinging(): void;
   /** Restores the listener's queue, paused. */
   stopRinging(): void;
-  /** Ends the alarm and leaves its music playing. */
+  /** Ends the alarm and leaves its music playing. With no music, it restores the listener's queue. */
   keepListening(): void;
 }
 
@@ -107,7 +107,8 @@ export function createAlarmRinger(
     },
     keepListening() {
       endRinging(KEEP_LISTENING_RAMP_SEC);
-      keepAlarmQueue();
+      if (playerStore.getState().items.length > 0) keepAlarmQueue();
+      else void restoreSuspendedQueue();
     },
   };
 }
