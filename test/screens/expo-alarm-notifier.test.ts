@@ -14,6 +14,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 const SNOOZE_TRIGGER = { kind: 'snooze', timeMs: 1_800_000_000_000 } as const;
@@ -46,6 +47,13 @@ test('the notification is time-sensitive', async () => {
   expect((await getScheduledRequest(SNOOZE_TRIGGER)).content.interruptionLevel).toBe(
     'timeSensitive',
   );
+});
+
+test('the notification also sounds while the app is in the foreground', async () => {
+  await getScheduledRequest(SNOOZE_TRIGGER);
+
+  const [handler] = jest.mocked(Notifications.setNotificationHandler).mock.lastCall ?? [];
+  expect(await handler?.handleNotification()).toMatchObject({ shouldPlaySound: true });
 });
 
 test('only Android gets a channel, which has the alarm usage', async () => {

@@ -17,6 +17,16 @@ const CONTENT: Notifications.NotificationContentInput = {
   priority: Notifications.AndroidNotificationPriority.MAX,
 };
 
+/** Without a handler, a notification is dropped while the app is open, as on the bedside clock. */
+const FOREGROUND_HANDLER: Notifications.NotificationHandler = {
+  handleNotification: async () => ({
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+    shouldShowBanner: true,
+    shouldShowList: true,
+  }),
+};
+
 /** With the alarm usage, Android plays the sound at the alarm volume, also in silent mode. */
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
@@ -70,6 +80,7 @@ export const expoAlarmNotifier: AlarmNotifier = {
 
   async replaceNotifications(alarmId, triggers) {
     const requests = triggers.map((trigger) => createRequest(alarmId, trigger));
+    Notifications.setNotificationHandler(FOREGROUND_HANDLER);
     await createChannel();
     // Scheduling comes first, so that the alarm keeps a notification if the process ends here.
     await Promise.all(requests.map((request) => Notifications.scheduleNotificationAsync(request)));
