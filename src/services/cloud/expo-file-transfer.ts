@@ -8,6 +8,14 @@ import {
   type FileTransferDependencies,
 } from './file-transfer';
 
+/** On Android, a download that is cancelled between two reads never settles. */
+function rejectOnAbort(download: Promise<unknown>, signal?: AbortSignal): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    signal?.addEventListener('abort', () => reject(new Error('The download was aborted')));
+    download.then(resolve, reject);
+  });
+}
+
 /** Uploads and downloads are native tasks, which iOS continues while the app is suspended. */
 export function createExpoFileTransfer({
   cacheStorage,
@@ -28,10 +36,11 @@ export function createExpoFileTransfer({
     async downloadFile(url, path, { signal, onProgress }) {
       const file = new File(fileStorage.getUri(path));
       file.parentDirectory.create({ intermediates: true, idempotent: true });
-      await File.createDownloadTask(url, file, {
+      const task = File.createDownloadTask(url, file, {
         signal,
         onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-      }).downloadAsync();
+      });
+      await rejectOnAbort(task.downloadAsync(), signal);
     },
 
     async streamFile(url, path, { signal, onProgress }) {

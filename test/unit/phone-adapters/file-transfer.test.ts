@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { requireNativeModule } from 'expo-modules-core';
 
 import { createExpoFileTransfer } from '@/services/cloud/expo-file-transfer';
-import { createFakeScheduler } from '@test/fakeScheduler';
+import { createFakeScheduler, flushPromises } from '@test/fakeScheduler';
 
 jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
@@ -54,6 +54,18 @@ test('a download goes to a directory that exists', async () => {
   const [, file] = startTask.mock.lastCall;
   expect(file.uri).toBe('file:///mock/document/staging/a');
   expect(file.parentDirectory.exists).toBe(true);
+});
+
+test('a cancelled download rejects although its native task never settles', async () => {
+  jest.spyOn(FileSystemDownloadTask.prototype, 'start').mockReturnValueOnce(new Promise(() => {}));
+  const controller = new AbortController();
+  const onError = jest.fn();
+  fileTransfer.downloadFile(TARGET.url, 'staging/a', { signal: controller.signal }).catch(onError);
+
+  controller.abort();
+  await flushPromises();
+
+  expect(onError).toHaveBeenCalled();
 });
 
 test('a stream reports each chunk after it is in the file', async () => {
