@@ -1,4 +1,3 @@
-// music-metadata finds an Ogg file's length by reading every page, and stops at a damaged one.
 import sum from 'lodash/sum';
 
 import type { RandomAccessFile } from '@/services/files/file-storage';
@@ -6,37 +5,61 @@ import type { RandomAccessFile } from '@/services/files/file-storage';
 import { readView } from './file-views';
 
 const CAPTURE_PATTERN = 0x4f676753; // "OggS"
+const FLAGS_OFFSET = 5;
+const STREAM_START_FLAG = 0x02;
 const GRANULE_POSITION_OFFSET = 6;
 const SERIAL_NUMBER_OFFSET = 14;
-const PAGE_HEADER_BYTE_COUNT = 27;
-const OPUS_PRE_SKIP_OFFSET = 38;
-const FIRST_PAGE_READ_BYTE_COUNT = 40;
-// The largest page, and a tag that other software may have appended.
-const TAIL_BYTE_COUNT = 131_072;
+const SEQUENCE_NUMBER_OFFSET = 18;
+const SEGMENT_COUNT_OFFSET = 26;
+const HEADER_BYTE_COUNT = 27;
+const MAX_PAGE_BYTE_COUNT = 65_307;
+const BLOCK_BYTE_COUNT = 262_144;
 
-function isCompletePage(view: DataView, offset: number): boolean {
-  const tableOffset = offset + PAGE_HEADER_BYTE_COUNT;
-  const segmentCount = view.getUint8(tableOffset - 1);
-  const bytes = new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
-  const bodyByteCount = sum(bytes.subarray(tableOffset, tableOffset + segmentCount));
-  return tableOffset + segmentCount + bodyByteCount <= view.byteLength;
+export interface OggPage {
+  byteCount: number;
+  isStreamStart: boolean;
+  /** The stream's sample count at the end of the page. 0 for headers, and -1 if no packet ends. */
+  granulePosition: number;
+  serialNumber: number;
+  sequenceNumber: number;
 }
 
-/** Returns the sample count that the last page states, or 0 if the file chains several streams. */
-export async function readOggSampleCount(
+/** Returns null unless a complete page starts at `offset`. */
+function parsePage(block: DataView, offset: number): OggPage | null {
+  const tableOffset = offset + HEADER_BYTE_COUNT;
+  if (tableOffset > block.byteLength || block.getUint32(offset) !== CAPTURE_PATTERN) return null;
+  const segmentCount = block.getUint8(offset + SEGMENT_COUNT_OFFSET);
+  const bytes = new Uint8Array(block.buffer, block.byteOffset, block.byteLength);
+  const bodyByteCount = sum(bytes.subarray(tableOffset, tableOffset + segmentCount));
+  const byteCount = HEADER_BYTE_COUNT + segmentCount + bodyByteCount;
+  if (offset + byteCount > block.byteLength) return null;
+  return {
+    byteCount,
+    isStreamStart: (block.getUint8(offset + FLAGS_OFFSET) & STREAM_START_FLAG) !== 0,
+    granulePosition: Number(block.getBigInt64(offset + GRANULE_POSITION_OFFSET, true)),
+    serialNumber: block.getUint32(offset + SERIAL_NUMBER_OFFSET, true),
+    sequenceNumber: block.getUint32(offset + SEQUENCE_NUMBER_OFFSET, true),
+  };
+}
+
+/** Calls `onPage` for each complete page, in order. Other bytes are skipped. */
+export async function readOggPages(
   file: RandomAccessFile,
-  codec: 'ogg' | 'opus',
-): Promise<number> {
-  const firstPage = await readView(file, 0, FIRST_PAGE_READ_BYTE_COUNT);
-  const serialNumber = firstPage.getUint32(SERIAL_NUMBER_OFFSET);
-  const preSkip = codec === 'opus' ? firstPage.getUint16(OPUS_PRE_SKIP_OFFSET, true) : 0;
-  const tail = await readView(file, Math.max(0, file.byteCount - TAIL_BYTE_COUNT), TAIL_BYTE_COUNT);
-  for (let offset = tail.byteLength - PAGE_HEADER_BYTE_COUNT; offset >= 0; offset--) {
-    if (tail.getUint32(offset) !== CAPTURE_PATTERN) continue;
-    if (tail.getUint32(offset + SERIAL_NUMBER_OFFSET) !== serialNumber) continue;
-    if (!isCompletePage(tail, offset)) continue;
-    const granulePosition = Number(tail.getBigInt64(offset + GRANULE_POSITION_OFFSET, true));
-    if (granulePosition > preSkip) return granulePosition - preSkip;
+  onPage: (page: OggPage) => void,
+): Promise<void> {
+  let position = 0;
+  let isLastBlock = false;
+  while (!isLastBlock) {
+    const block = await readView(file, position, BLOCK_BYTE_COUNT);
+    isLastBlock = block.byteLength < BLOCK_BYTE_COUNT;
+    // A page that starts later may continue in the next block.
+    const endOffset = isLastBlock ? block.byteLength : BLOCK_BYTE_COUNT - MAX_PAGE_BYTE_COUNT;
+    let offset = 0;
+    while (offset < endOffset) {
+      const page = parsePage(block, offset);
+      if (page) onPage(page);
+      offset += page?.byteCount ?? 1;
+    }
+    position += offset;
   }
-  return 0;
 }
