@@ -4,6 +4,7 @@ import { ALL_SONGS } from '@/domain/library/collection';
 import { createApeSourceFactory } from '@/services/ape/ape-source-factory';
 import type { AppServices } from '@/services/app-services';
 import { createAudioGraph } from '@/services/audio/audio-graph';
+import { addDecodeErrors } from '@/services/audio/decode-errors';
 import { migrateDatabase } from '@/services/database/migrate-database';
 import { createLibraryStorage } from '@/services/library/library-storage';
 import { PlaybackCache } from '@/services/playback/playback-cache';
@@ -26,11 +27,12 @@ import { connectSystemPlayer } from './connect-system-player';
 import { createStores } from './create-stores';
 
 function createStoreContext(services: AppServices): StoreContext {
+  const audioSourceFactory = addDecodeErrors(services.audioSourceFactory);
   const playbackCache = new PlaybackCache(services);
   return {
     ...services,
     audioGraph: createAudioGraph(services.audioOutput),
-    audioSourceFactory: createApeSourceFactory({ ...services, playbackCache }),
+    audioSourceFactory: createApeSourceFactory({ ...services, audioSourceFactory, playbackCache }),
     libraryStorage: createLibraryStorage(services.database, services.fileStorage),
     playbackCache,
     // Screens offer Retry and show their own offline states.

@@ -30,8 +30,11 @@ export class PlaybackError extends Error {
   }
 }
 
-/** Any other error from opening a source means that the decoder rejected the data. */
+/** Any other error, such as a full disk, says nothing about the track's own file. */
 export function convertToPlaybackError(error: unknown): PlaybackError {
   if (error instanceof PlaybackError) return error;
-  return new PlaybackError('decode', 'The audio source failed to open', { cause: error });
+  return new PlaybackError('disabled', 'The audio source failed to open', {
+    userMessage: 'It couldn’t be opened. Check that your phone has free space.',
+    cause: error,
+  });
 }

@@ -97,6 +97,17 @@ test('a network failure never marks a track', async () => {
   expect(await selectAvailability(app, 'B')).toBe('available');
 });
 
+test('a full disk never marks a track', async () => {
+  const app = await startPlayback({ tracks: ['A', { title: 'B', format: 'ape' }] });
+  jest.spyOn(app.services.cacheStorage, 'writeFile').mockRejectedValue(new Error('ENOSPC'));
+
+  await app.playerStore.getState().skipToNext();
+  await advanceTime(app);
+
+  expect(app.playerStore.getState().status).toBe('error');
+  expect(await selectAvailability(app, 'B')).toBe('available');
+});
+
 test('video tracks are passed over without counting as failures', async () => {
   const videoTracks = ['A', 'B', 'C'].map((title) => ({ title, source: 'video' }));
 
