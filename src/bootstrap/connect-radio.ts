@@ -1,9 +1,10 @@
 import noop from 'lodash/noop';
 
+import { refreshStationSource } from '@/domain/source-reference';
 import type { Station } from '@/domain/station';
 import type { CancelDeadline } from '@/services/scheduler/scheduler';
 import type { AppStores } from '@/stores/app-stores';
-import type { PlayerState } from '@/stores/player/player-state';
+import { isAlarmQueue, type PlayerState } from '@/stores/player/player-state';
 import type { StoreContext } from '@/stores/store-context';
 
 const RESUME_WINDOW_MS = 5 * 60_000;
@@ -21,10 +22,21 @@ function connectRecentStations({ playerStore, stationStore }: AppStores): void {
   });
 }
 
+/** The alarm and the sleep timer hold a copy of their station, which must follow an edit. */
+function connectStationEdits({ alarmStore, sleepStore, stationStore }: AppStores): void {
+  stationStore.subscribe(({ favourites }, previousState) => {
+    if (favourites === previousState.favourites) return;
+    const alarm = alarmStore.getState();
+    const timer = sleepStore.getState();
+    alarm.updateSound({ sourceRef: refreshStationSource(alarm.sourceRef, favourites) });
+    timer.updateSettings({ sourceRef: refreshStationSource(timer.sourceRef, favourites) });
+  });
+}
+
 /** The alarm's station is excluded, because the alarm falls back to another source. */
 function hasLostStation(state: PlayerState): boolean {
   const hasNetworkFailure = state.status === 'error' && state.failure?.reason === 'network';
-  return hasNetworkFailure && getCurrentStation(state) !== null && state.suspendedQueue === null;
+  return hasNetworkFailure && getCurrentStation(state) !== null && !isAlarmQueue(state);
 }
 
 /** Plays a failed station again if the network returns soon. Any command to the player cancels that. */
@@ -64,5 +76,6 @@ function connectStationResume(
 
 export function connectRadio(context: StoreContext, stores: AppStores): void {
   connectRecentStations(stores);
+  connectStationEdits(stores);
   connectStationResume(context, stores);
 }

@@ -22,7 +22,6 @@ import { createNativeMediaSession } from '@/services/media-session/native-media-
 import { createNetInfoNetworkMonitor } from '@/services/network/netinfo-network-monitor';
 import { httpStreamProbe } from '@/services/radio/http-stream-probe';
 import { createNativeScheduler } from '@/services/scheduler/native-scheduler';
-import { timerScheduler } from '@/services/scheduler/timer-scheduler';
 import { expoFileSharer } from '@/services/sharing/expo-file-sharer';
 import { createNativeSystemPlayer } from '@/services/system-player/native-system-player';
 import { addBecomingNoisyListener } from '@modules/device-audio/becoming-noisy';

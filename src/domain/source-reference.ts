@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { stationSchema } from './station';
+import { type Station, stationSchema } from './station';
 
 /** A station is a copy, so that it plays without the catalogue and after it leaves Favourites. */
 export const sourceReferenceSchema = z.discriminatedUnion('kind', [
@@ -17,4 +17,14 @@ export function getSourceKey(sourceRef: SourceReference | null): string {
   return sourceRef.kind === 'playlist'
     ? `playlist:${sourceRef.playlistId}`
     : `station:${sourceRef.station.stationId}`;
+}
+
+/** Returns `sourceRef`, or a reference to the version of its station that `stations` holds. */
+export function refreshStationSource(
+  sourceRef: SourceReference | null,
+  stations: readonly Station[],
+): SourceReference | null {
+  if (sourceRef?.kind !== 'station') return sourceRef;
+  const station = stations.find(({ stationId }) => stationId === sourceRef.station.stationId);
+  return station ? { kind: 'station', station } : sourceRef;
 }

@@ -159,6 +159,19 @@ describe('a custom station', () => {
 
     expect(getAudibleTitles(app)).toEqual(['http://radio.invalid/right']);
   });
+
+  test.each(['alarmStore', 'sleepStore'])('has its edited address in %s', async (storeName) => {
+    const app = await launchTestApp();
+    const { saveCustomStation } = app.stationStore.getState();
+    saveCustomStation({ name: 'Attic', streamUrl: 'http://radio.invalid/wrong' }, 'custom-1');
+    const [station] = app.stationStore.getState().favourites;
+    app[storeName].setState({ sourceRef: { kind: 'station', station } });
+
+    saveCustomStation({ name: 'Attic', streamUrl: 'http://radio.invalid/right' }, 'custom-1');
+
+    const { sourceRef } = app[storeName].getState();
+    expect(sourceRef.station.streamUrl).toBe('http://radio.invalid/right');
+  });
 });
 
 test.each([
