@@ -21,15 +21,15 @@ export function createFirebaseLoader({ apiKey, projectId }: BackendConfig): Fire
     const { initializeApp } = await import('firebase/app');
     return initializeApp({ apiKey, projectId });
   });
-  return {
-    loadAuth: once(async () => {
-      const { getReactNativePersistence, initializeAuth } = await import('firebase/auth');
-      const persistence = getReactNativePersistence(AsyncStorage);
-      return initializeAuth(await loadApp(), { persistence });
-    }),
-    loadFirestore: once(async () => {
-      const { getFirestore } = await import('firebase/firestore/lite');
-      return getFirestore(await loadApp());
-    }),
-  };
+  const loadAuth = once(async () => {
+    const { getReactNativePersistence, initializeAuth } = await import('firebase/auth');
+    const persistence = getReactNativePersistence(AsyncStorage);
+    return initializeAuth(await loadApp(), { persistence });
+  });
+  const loadFirestore = once(async () => {
+    const { getFirestore } = await import('firebase/firestore/lite');
+    // Firestore sends no ID token until authentication has been initialized.
+    return getFirestore((await loadAuth()).app);
+  });
+  return { loadAuth, loadFirestore };
 }
