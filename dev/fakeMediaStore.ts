@@ -7,6 +7,7 @@ import type { AppServices } from '@/services/app-services';
 import type { TransferOptions } from '@/services/cloud/file-transfer';
 import type { MediaStore } from '@/services/cloud/media-store';
 import type { FileStorage } from '@/services/files/file-storage';
+import { scheduleTimeout } from '@/services/scheduler/scheduler';
 import type { CloudFile, CloudFileMetadata, CloudUsage } from '@functions/api-types';
 
 export const MEDIA_STORE_MODES = ['normal', 'slow', 'offline', 'refusing'] as const;
@@ -93,8 +94,9 @@ export function createFakeMediaStore(
   ): Promise<void> {
     for (let stepNumber = 1; stepNumber <= SLOW_STEP_COUNT; stepNumber++) {
       if (mode === 'slow') {
-        const deadlineMs = scheduler.getCurrentTimeMs() + SLOW_STEP_DURATION_MS;
-        await new Promise<void>((resolve) => scheduler.scheduleDeadline(deadlineMs, resolve));
+        await new Promise<void>((resolve) =>
+          scheduleTimeout(scheduler, SLOW_STEP_DURATION_MS, resolve),
+        );
       }
       if (signal?.aborted || mode === 'offline') throw createError('network');
       onProgress?.(Math.round((byteCount * stepNumber) / SLOW_STEP_COUNT));

@@ -16,7 +16,7 @@ function refreshAccount({
   void favouriteSyncStore.getState().syncFavourites();
 }
 
-function activateAccount(stores: AppStores): Promise<void> {
+function switchAccountData(stores: AppStores): Promise<void> {
   const userId = getUserId(stores.accountStore.getState());
   stores.favouriteSyncStore.getState().setOwner(userId);
   refreshAccount(stores);
@@ -32,7 +32,7 @@ export function connectAccount({ appLifecycle, logger }: StoreContext, stores: A
     if (getUserId(state) === getUserId(previousState)) return;
     entitlementStore.setState(FREE_ENTITLEMENT);
     stores.premiumStore.setState({ unverifiedReceipt: null });
-    activateAccount(stores).catch(logger.logError);
+    switchAccountData(stores).catch(logger.logError);
   });
 
   accountStore.getState().subscribeToDeletion((userId) => {
@@ -53,5 +53,5 @@ export function connectAccount({ appLifecycle, logger }: StoreContext, stores: A
 
 /** Call after the queue has been restored. It is the first use of Firebase. */
 export async function restoreAccount(stores: AppStores): Promise<void> {
-  await Promise.all([activateAccount(stores), stores.accountStore.getState().followSession()]);
+  await Promise.all([switchAccountData(stores), stores.accountStore.getState().followSession()]);
 }

@@ -1,5 +1,6 @@
 import { getMediaDurationMs, getMediaSubtitle, getMediaTitle, type Media } from '@/domain/media';
 import { getPreviousIndex } from '@/domain/queue/queue';
+import { isHttpUrl } from '@/domain/radio/stream-url';
 import type { FileStorage } from '@/services/files/file-storage';
 import type { NowPlaying } from '@/services/media-session/media-session';
 import type { AppStores } from '@/stores/app-stores';
@@ -20,7 +21,7 @@ const EMPTY_NOW_PLAYING: NowPlaying = {
 
 function getArtworkUri(fileStorage: FileStorage, media: Media): string | null {
   if (media.kind === 'station') {
-    return /^https?:\/\//.test(media.station.favicon) ? media.station.favicon : null;
+    return isHttpUrl(media.station.favicon) ? media.station.favicon : null;
   }
   return media.track.artworkPath && fileStorage.getUri(media.track.artworkPath);
 }

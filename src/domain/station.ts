@@ -1,12 +1,14 @@
 import * as z from 'zod';
 
+import { isHttpUrl } from './radio/stream-url';
+
 export const MAX_STATION_NAME_LENGTH = 120;
 
 export const stationSchema = z.object({
   stationId: z.string().min(1),
   name: z.string().min(1),
   /** The decoder also opens file URLs, so no other scheme may reach it. */
-  streamUrl: z.string().regex(/^https?:\/\//),
+  streamUrl: z.string().refine(isHttpUrl),
   /** Comma-separated. */
   tags: z.string(),
   countryCode: z.string(),

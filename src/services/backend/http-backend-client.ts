@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import {
   type BackendClient,
   BackendError,
@@ -26,28 +28,24 @@ async function sendRequest(
   request: BackendRequest<unknown>,
 ): Promise<{ status: number; text: string }> {
   const { functionName, signal } = request;
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
-  signal?.addEventListener('abort', abortRequest);
-  if (signal?.aborted) abortRequest();
+  const timeoutController = new AbortController();
+  const timer = setTimeout(() => timeoutController.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await fetch(getRequestUrl(functionsUrl, request), {
       method: request.method,
       headers: getRequestHeaders(request),
       body: request.body && JSON.stringify(request.body),
-      signal: controller.signal,
+      signal: AbortSignal.any(compact([signal, timeoutController.signal])),
     });
     return { status: response.status, text: await response.text() };
   } catch (cause) {
     if (signal?.aborted) throw new BackendError('aborted', `${functionName} was aborted`);
-    if (controller.signal.aborted) {
+    if (timeoutController.signal.aborted) {
       throw new BackendError('timeout', `${functionName} exceeded ${REQUEST_TIMEOUT_MS} ms`);
     }
     throw new BackendError('network', `${functionName} is unreachable`, { cause });
   } finally {
     clearTimeout(timer);
-    signal?.removeEventListener('abort', abortRequest);
   }
 }
 

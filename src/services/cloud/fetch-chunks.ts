@@ -1,7 +1,7 @@
-import noop from 'lodash/noop';
+import compact from 'lodash/compact';
 
 import { CloudError } from '@/domain/cloud/cloud-error';
-import type { CancelDeadline, Scheduler } from '@/services/scheduler/scheduler';
+import { type Scheduler, scheduleTimeout } from '@/services/scheduler/scheduler';
 
 import { assertSuccessStatus } from './file-transfer';
 
@@ -24,24 +24,15 @@ interface ChunkRequest {
 
 /** Reads the response from `startOffset` to its end, over one connection. */
 async function readResponse(request: ChunkRequest, startOffset: number): Promise<void> {
-  const { fetch, scheduler, url, signal, onChunk } = request;
+  const { fetch, scheduler, url, onChunk } = request;
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  let cancelStallTimeout: CancelDeadline = noop;
-
-  function restartStallTimeout(): void {
-    cancelStallTimeout();
-    const deadlineMs = scheduler.getCurrentTimeMs() + STALL_TIMEOUT_MS;
-    cancelStallTimeout = scheduler.scheduleDeadline(deadlineMs, abortRequest);
-  }
-
-  signal?.addEventListener('abort', abortRequest);
-  if (signal?.aborted) abortRequest();
+  const signal = AbortSignal.any(compact([request.signal, controller.signal]));
+  let cancelStallTimeout = scheduleTimeout(scheduler, STALL_TIMEOUT_MS, abortRequest);
   try {
-    restartStallTimeout();
     const headers: Record<string, string> =
       startOffset > 0 ? { Range: `bytes=${startOffset}-` } : {};
-    const { status, body } = await fetch(url, { headers, signal: controller.signal });
+    const { status, body } = await fetch(url, { headers, signal });
     assertSuccessStatus(status);
     if (!body || (startOffset > 0 && status !== PARTIAL_CONTENT_STATUS)) {
       throw new CloudError('server', `The storage sent no body from startOffset ${startOffset}`);
@@ -49,7 +40,8 @@ async function readResponse(request: ChunkRequest, startOffset: number): Promise
     const reader = body.getReader();
     let byteCount = startOffset;
     for (let result = await reader.read(); !result.done; result = await reader.read()) {
-      restartStallTimeout();
+      cancelStallTimeout();
+      cancelStallTimeout = scheduleTimeout(scheduler, STALL_TIMEOUT_MS, abortRequest);
       byteCount += result.value.length;
       onChunk(result.value, byteCount);
     }
@@ -58,7 +50,6 @@ async function readResponse(request: ChunkRequest, startOffset: number): Promise
     throw error;
   } finally {
     cancelStallTimeout();
-    signal?.removeEventListener('abort', abortRequest);
   }
 }
 

@@ -42,12 +42,12 @@ export async function selectSharedFiles(
 ): Promise<FileSelection> {
   const files = await listWhenIdle(directoryUri, IDLE_BEFORE_IMPORT_MS);
 
-  async function release(storedFiles: PickedFile[]): Promise<void> {
+  async function releaseFiles(storedFiles: PickedFile[]): Promise<void> {
     const storedUris = new Set(storedFiles.map(({ uri }) => uri));
     const importedFiles = files.filter(({ uri }) => storedUris.has(uri));
     // Not awaited, so that the import ends now.
     deleteUnchangedFiles(directoryUri, importedFiles).catch(logger.logError);
   }
 
-  return { kind: 'directory', files, release };
+  return { kind: 'directory', files, release: releaseFiles };
 }

@@ -8,7 +8,7 @@ import type { StoredFile } from '@/services/files/file-storage';
 
 import { createGrowingFile, type GrowingFile, type WriteControls } from './growing-file';
 
-export const MAX_CACHE_BYTE_COUNT = 1_000_000_000;
+const MAX_CACHE_BYTE_COUNT = 1_000_000_000;
 const COMPLETE_DIRECTORY = 'playback';
 /** A file stays here until its last reader has finished, so that its URI does not change. */
 const PARTIAL_DIRECTORY = 'playback-partial';

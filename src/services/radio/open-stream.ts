@@ -1,6 +1,7 @@
 import { PlaybackError } from '@/domain/playback/playback-error';
 import type { AppServices } from '@/services/app-services';
 import type { AudioSource, SourceRequest } from '@/services/audio/audio-source';
+import { scheduleTimeout } from '@/services/scheduler/scheduler';
 
 import type { StreamContent } from './stream-probe';
 
@@ -35,22 +36,20 @@ function openUrlWithTimeout(
   url: string,
   request: SourceRequest,
 ): Promise<OpenResult> {
-  const { scheduler } = services;
   const controller = new AbortController();
   return new Promise((resolve) => {
-    function finish(result: OpenResult): void {
+    function settleOpen(result: OpenResult): void {
       cancelDeadline();
-      request.signal.removeEventListener('abort', abandonUrl);
+      request.signal.removeEventListener('abort', abortOpen);
       if (result.kind !== 'opened') controller.abort();
       resolve(result);
     }
-    const abandonUrl = (): void => finish({ kind: 'unreachable' });
-    const cancelDeadline = scheduler.scheduleDeadline(
-      scheduler.getCurrentTimeMs() + OPEN_TIMEOUT_MS,
-      abandonUrl,
+    const abortOpen = (): void => settleOpen({ kind: 'unreachable' });
+    const cancelDeadline = scheduleTimeout(services.scheduler, OPEN_TIMEOUT_MS, abortOpen);
+    request.signal.addEventListener('abort', abortOpen);
+    void openOrIdentifyUrl(services, url, { ...request, signal: controller.signal }).then(
+      settleOpen,
     );
-    request.signal.addEventListener('abort', abandonUrl);
-    void openOrIdentifyUrl(services, url, { ...request, signal: controller.signal }).then(finish);
   });
 }
 

@@ -1,7 +1,7 @@
 import { convertToPlaybackError, type PlaybackError } from '@/domain/playback/playback-error';
 import { parseIcyTitle } from '@/domain/radio/icy-title';
 import type { AudioSource, SourceEvent, SourceRequest } from '@/services/audio/audio-source';
-import type { CancelDeadline } from '@/services/scheduler/scheduler';
+import { type CancelDeadline, scheduleTimeout } from '@/services/scheduler/scheduler';
 
 import { createConnectionError, openStream, type StreamServices } from './open-stream';
 
@@ -118,11 +118,7 @@ export class StationSource implements AudioSource {
   }
 
   private replaceDeadline(delayMs: number, callback: () => void): void {
-    const { scheduler } = this.services;
     this.cancelDeadline?.();
-    this.cancelDeadline = scheduler.scheduleDeadline(
-      scheduler.getCurrentTimeMs() + delayMs,
-      callback,
-    );
+    this.cancelDeadline = scheduleTimeout(this.services.scheduler, delayMs, callback);
   }
 }

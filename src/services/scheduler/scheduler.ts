@@ -16,3 +16,11 @@ export interface Scheduler {
    */
   scheduleDeadline(deadlineMs: number, callback: () => void): CancelDeadline;
 }
+
+export function scheduleTimeout(
+  scheduler: Scheduler,
+  delayMs: number,
+  callback: () => void,
+): CancelDeadline {
+  return scheduler.scheduleDeadline(scheduler.getCurrentTimeMs() + delayMs, callback);
+}

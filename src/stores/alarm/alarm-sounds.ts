@@ -4,7 +4,7 @@ import type { SourceReference } from '@/domain/source-reference';
 import { selectAlarmPlaylist, selectFallbackPlaylist } from '@/services/alarm/alarm-playlists';
 import { startAlarmTone } from '@/services/alarm/alarm-tone';
 import { saveQueuedStations } from '@/services/queue/queue-repository';
-import type { CancelDeadline } from '@/services/scheduler/scheduler';
+import { type CancelDeadline, scheduleTimeout } from '@/services/scheduler/scheduler';
 import type { PlayerStore } from '@/stores/player/player-store';
 import type { StoreContext } from '@/stores/store-context';
 
@@ -54,10 +54,10 @@ export function attemptQueue(
   { onAudio, onFailure }: AttemptCallbacks,
 ): EndAttempt {
   let isActive = true;
-  let cancelTimeout: CancelDeadline | null = scheduleTimeout();
+  let cancelTimeout: CancelDeadline | null = scheduleSilenceTimeout();
 
-  function scheduleTimeout(): CancelDeadline {
-    return scheduler.scheduleDeadline(scheduler.getCurrentTimeMs() + SILENCE_TIMEOUT_MS, onFailure);
+  function scheduleSilenceTimeout(): CancelDeadline {
+    return scheduleTimeout(scheduler, SILENCE_TIMEOUT_MS, onFailure);
   }
 
   async function playInput(): Promise<void> {
@@ -78,7 +78,7 @@ export function attemptQueue(
     } else if (status === 'error') {
       onFailure();
     } else {
-      cancelTimeout ??= scheduleTimeout();
+      cancelTimeout ??= scheduleSilenceTimeout();
     }
   });
   void playInput();

@@ -4,6 +4,7 @@ import { customStationSchema } from '@/domain/radio/custom-station';
 import { formatStationDetails, getMonogram } from '@/domain/radio/station-labels';
 import { createStation } from '@test/support/create-station';
 import { advanceTime, getAudibleTitles, getQueuedIds, startPlayback } from '@test/support/playback';
+import { playStations } from '@test/support/radio';
 import {
   getToastMessage,
   launchTestApp,
@@ -15,11 +16,6 @@ const KILN = createStation('Kiln');
 
 function getNames(app: TestApp, listName: 'favourites' | 'recents') {
   return app.stationStore.getState()[listName].map(({ name }) => name);
-}
-
-async function playStation(app: TestApp, station) {
-  await app.stationStore.getState().playStations([station], 0, 'Radio');
-  await advanceTime(app);
 }
 
 describe('favourites', () => {
@@ -69,7 +65,7 @@ describe('recents', () => {
   test('list each station once, the latest first', async () => {
     const app = await launchTestApp();
 
-    for (const name of ['A', 'B', 'C', 'B']) await playStation(app, createStation(name));
+    for (const name of ['A', 'B', 'C', 'B']) await playStations(app, createStation(name));
 
     expect(getNames(app, 'recents')).toEqual(['B', 'C', 'A']);
   });
@@ -77,7 +73,7 @@ describe('recents', () => {
   test('keep 20 stations', async () => {
     const app = await launchTestApp();
 
-    for (const name of times(21, String)) await playStation(app, createStation(name));
+    for (const name of times(21, String)) await playStations(app, createStation(name));
 
     expect(getNames(app, 'recents')).toHaveLength(20);
   });
@@ -147,7 +143,7 @@ describe('a custom station', () => {
     const { saveCustomStation } = app.stationStore.getState();
     saveCustomStation({ name: 'Attic', streamUrl: 'http://radio.invalid/wrong' });
     const [station] = app.stationStore.getState().favourites;
-    await playStation(app, station);
+    await playStations(app, station);
     app.playerStore.getState().pause();
 
     saveCustomStation(
