@@ -1,0 +1,1 @@
+export { NoticesSheet as default } from '@/components/notices/notices-sheet';
