@@ -81,6 +81,7 @@ function createFakeSource(
 export function createFakeAudioSourceFactory(scheduler: Scheduler, driver: AudioDriver) {
   const sources: ReturnType<typeof createFakeSource>[] = [];
   const failingUrls = new Set<string>();
+  let openDelayMs = 0;
 
   function openFakeSource(audio: FakeAudio, request: SourceRequest) {
     const source = createFakeSource(scheduler, driver, audio, request);
@@ -94,12 +95,19 @@ export function createFakeAudioSourceFactory(scheduler: Scheduler, driver: Audio
     /** The streams that do not open. */
     failingUrls,
     openFakeSource,
+    setOpenDelay(delayMs: number) {
+      openDelayMs = delayMs;
+    },
     getAudibleTitles: () =>
       sources.filter(({ state }) => state === 'playing').map(({ title }) => title),
     getOpenTitles: () =>
       sources.filter(({ state }) => state !== 'closed').map(({ title }) => title),
     async openSource(location: SourceLocation, request: SourceRequest) {
       const audio = readFakeAudio(location);
+      if (openDelayMs > 0) {
+        const openedAt = scheduler.getCurrentTimeMs() + openDelayMs;
+        await new Promise<void>((resolve) => scheduler.scheduleDeadline(openedAt, resolve));
+      }
       if (audio.isCorrupt || failingUrls.has(audio.title)) throw new Error('openFileSource failed');
       return openFakeSource(audio, request);
     },

@@ -43,6 +43,7 @@ export async function createStores(context: StoreContext): Promise<AppStores> {
     libraryQueries: createLibraryQueries(context),
     libraryStore,
     networkStore,
+    noticeStore: context.noticeStore,
     playerStore,
     playlistQueries,
     playlistStore: createPlaylistStore(context, libraryStore, playlistQueries),

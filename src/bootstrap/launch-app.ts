@@ -1,14 +1,17 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { ALL_SONGS } from '@/domain/library/collection';
+import { INTERRUPTED_MIGRATION_NOTICE } from '@/domain/storage/notices';
 import { createApeSourceFactory } from '@/services/ape/ape-source-factory';
 import type { AppServices } from '@/services/app-services';
 import { createAudioGraph } from '@/services/audio/audio-graph';
 import { addDecodeErrors } from '@/services/audio/decode-errors';
 import { migrateDatabase } from '@/services/database/migrate-database';
+import { recordMigrationAttempt } from '@/services/database/migration-journal';
 import { createLibraryStorage } from '@/services/library/library-storage';
 import { PlaybackCache } from '@/services/playback/playback-cache';
 import type { App, AppStores } from '@/stores/app-stores';
+import { addStorageFullNotice, createNoticeStore } from '@/stores/notices/notice-store';
 import type { StoreContext } from '@/stores/store-context';
 import { createToastStore } from '@/stores/toast/toast-store';
 
@@ -18,6 +21,7 @@ import { connectAudioOutput } from './connect-audio-output';
 import { connectCloud } from './connect-cloud';
 import { connectDeviceLibrary } from './connect-device-library';
 import { connectEqualizer } from './connect-equalizer';
+import { connectImportJournal } from './connect-import-journal';
 import { connectInterruptions } from './connect-interruptions';
 import { connectMediaSession } from './connect-media-session';
 import { connectPlayCounts } from './connect-play-counts';
@@ -28,12 +32,16 @@ import { createStores } from './create-stores';
 
 function createStoreContext(services: AppServices): StoreContext {
   const audioSourceFactory = addDecodeErrors(services.audioSourceFactory);
+  const noticeStore = createNoticeStore();
+  const logger = addStorageFullNotice(services.logger, noticeStore);
   const playbackCache = new PlaybackCache(services);
   return {
     ...services,
     audioGraph: createAudioGraph(services.audioOutput),
     audioSourceFactory: createApeSourceFactory({ ...services, audioSourceFactory, playbackCache }),
     libraryStorage: createLibraryStorage(services.database, services.fileStorage),
+    logger,
+    noticeStore,
     playbackCache,
     // Screens offer Retry and show their own offline states.
     queryClient: new QueryClient({
@@ -41,7 +49,7 @@ function createStoreContext(services: AppServices): StoreContext {
         queries: { retry: false, networkMode: 'always', structuralSharing: false },
       },
     }),
-    toastStore: createToastStore(services.logger),
+    toastStore: createToastStore(logger),
   };
 }
 
@@ -62,6 +70,7 @@ function connectStores(context: StoreContext, stores: AppStores): void {
   connectCloud(context, stores);
   connectDeviceLibrary(context, stores);
   connectEqualizer(context, stores);
+  connectImportJournal(context, stores);
   connectInterruptions(context, stores);
   connectMediaSession(context, stores);
   connectPlayCounts(stores);
@@ -79,8 +88,12 @@ async function finishLaunch(context: StoreContext, stores: AppStores): Promise<v
 
 /** Resolves when the first screen can render. */
 export async function launchApp(services: AppServices): Promise<App> {
+  const wasMigrationInterrupted = await recordMigrationAttempt(services);
   await migrateDatabase(services.database);
   const context = createStoreContext(services);
+  if (wasMigrationInterrupted) {
+    context.noticeStore.getState().addNotice(INTERRUPTED_MIGRATION_NOTICE);
+  }
   await context.libraryStorage.recoverFiles().catch(context.logger.logError);
   const stores = await createStores(context);
   await prefetchFirstScreen(context, stores);

@@ -7,6 +7,7 @@ import type { ImportStore } from './import/import-store';
 import type { LibraryQueries } from './library/library-queries';
 import type { LibraryStore } from './library/library-store';
 import type { NetworkStore } from './network/network-store';
+import type { NoticeStore } from './notices/notice-store';
 import type { PositionStore } from './player/player-state';
 import type { PlayerStore } from './player/player-store';
 import type { PlaylistQueries } from './playlists/playlist-queries';
@@ -29,6 +30,7 @@ export interface AppStores extends AccountStores {
   libraryQueries: LibraryQueries;
   libraryStore: LibraryStore;
   networkStore: NetworkStore;
+  noticeStore: NoticeStore;
   playerStore: PlayerStore;
   playlistQueries: PlaylistQueries;
   playlistStore: PlaylistStore;

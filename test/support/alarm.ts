@@ -23,7 +23,7 @@ export async function seedPlaylistSource(app: TestApp, name: string, seeds: Trac
   return { kind: 'playlist', playlistId: id } as const;
 }
 
-function recordTones({ context }: TestApp) {
+export function recordTones({ context }: TestApp) {
   const playingTones = new Set();
   jest.spyOn(context.audioGraph.context, 'createBufferSource').mockImplementation(() => {
     const tone = {

@@ -16,6 +16,10 @@ export function recordGain({ context }: TestApp, nodeName: 'sleepGain' | 'alarmG
     get value() {
       return getValueAt(context.audioGraph.context.currentTime);
     },
+    /** The value after every scheduled ramp. */
+    get finalValue() {
+      return getValueAt(Infinity);
+    },
     setValueAtTime: (value: number, time: number) => events.push({ time, value, isRamp: false }),
     linearRampToValueAtTime: (value: number, time: number) =>
       events.push({ time, value, isRamp: true }),

@@ -3,6 +3,7 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NoticePresenter } from '@/components/notices/notice-presenter';
 import { PlaybackBar } from '@/components/player/playback-bar';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useBarLayout } from '@/hooks/use-bar-layout';
@@ -25,6 +26,7 @@ function BottomBars(props: BottomTabBarProps): ReactElement {
         <PlaybackBar />
         <TabBar {...props} />
       </View>
+      <NoticePresenter />
       <ToastHost bottomOffset={contentPadding - 6} />
     </>
   );

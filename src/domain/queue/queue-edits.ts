@@ -11,14 +11,21 @@ import {
 // Sorts after every index, and is exact in any SQLite binding.
 const LAST_ORIGINAL_ORDER = 2 ** 31 - 1;
 
-/** Inserts existing items before `index`. The current item stays current. */
-export function insertQueueItems(queue: Queue, index: number, items: readonly QueueItem[]): Queue {
+/** The ids of `items` must count up from `queue.nextItemId`. The current item stays current. */
+function insertNewItems(queue: Queue, index: number, items: readonly QueueItem[]): Queue {
   const isBeforeCurrent = queue.items.length > 0 && index <= queue.currentIndex;
   return {
     ...queue,
     items: insertItems(queue.items, Math.min(index, queue.items.length), items),
     currentIndex: isBeforeCurrent ? queue.currentIndex + items.length : queue.currentIndex,
+    nextItemId: queue.nextItemId + items.length,
   };
+}
+
+/** Inserts `items` before `index` with new ids, because they may come from the alarm's queue. */
+export function insertQueueItems(queue: Queue, index: number, items: readonly QueueItem[]): Queue {
+  const newItems = items.map((item, offset) => ({ ...item, id: queue.nextItemId + offset }));
+  return insertNewItems(queue, index, newItems);
 }
 
 function insertInput(queue: Queue, index: number, input: QueueInput, originalOrder: number): Queue {
@@ -26,7 +33,7 @@ function insertInput(queue: Queue, index: number, input: QueueInput, originalOrd
     ...item,
     originalOrder,
   }));
-  return { ...insertQueueItems(queue, index, items), nextItemId: queue.nextItemId + items.length };
+  return insertNewItems(queue, index, items);
 }
 
 export function insertAfterCurrent(queue: Queue, input: QueueInput): Queue {

@@ -8,10 +8,14 @@ export class NewerDatabaseError extends Error {
   }
 }
 
+export async function selectSchemaVersion(database: Database): Promise<number> {
+  const [row] = await database.selectRows<{ user_version: number }>('PRAGMA user_version');
+  return row?.user_version ?? 0;
+}
+
 /** Applies each pending migration in its own transaction. Refuses a database from a newer build. */
 export async function migrateDatabase(database: Database): Promise<void> {
-  const [row] = await database.selectRows<{ user_version: number }>('PRAGMA user_version');
-  const version = row?.user_version ?? 0;
+  const version = await selectSchemaVersion(database);
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
 
   await database.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');

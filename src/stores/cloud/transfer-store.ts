@@ -15,6 +15,7 @@ import {
   type TransferJob,
   type TransferKind,
 } from '@/domain/cloud/transfer-job';
+import { formatCount } from '@/domain/text/format';
 import { deleteJobs, saveJobs, selectJobs } from '@/services/cloud/transfer-repository';
 import { selectTrack } from '@/services/library/track-repository';
 import type { StoreContext } from '@/stores/store-context';
@@ -155,6 +156,10 @@ export function createTransferStore(
     if (ownerId !== nextOwnerId) return;
     const entries = storedJobs.map((job) => [job.trackId, job] as const);
     setState({ jobs: new Map([...entries, ...getState().jobs]) });
+    const queuedCount = getQueuedJobs().length;
+    if (isEnabled && queuedCount > 0) {
+      showToast(`Resuming ${formatCount(queuedCount, `interrupted ${kind}`)}`);
+    }
     void runQueuedJobs();
   }
 

@@ -53,13 +53,17 @@ export function createTrackActions(context: StoreContext, playerStore: PlayerSto
       try {
         const trackIds = await selectDeletableTrackIds(database, requestedIds);
         const trackIdSet = new Set<string | null>(trackIds);
+        const removeFromQueue = (): Promise<void> =>
+          playerStore.getState().removeItems(({ trackId }) => trackIdSet.has(trackId));
         // First, so that the player never holds a file or a row that is gone.
-        await playerStore.getState().removeItems(({ trackId }) => trackIdSet.has(trackId));
+        await removeFromQueue();
         await libraryStorage.commitChange([], async (transaction) => {
           await deleteTracks(transaction, trackIds);
           // These reads wait for the commit, but not for the deletion of thousands of files.
           invalidateLibraryQueries(queryClient);
         });
+        // The tracks stay on screen until the commit, and may have been queued again.
+        await removeFromQueue();
         deletions.emit(trackIds);
         return true;
       } catch (error) {
