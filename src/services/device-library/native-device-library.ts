@@ -1,3 +1,5 @@
+// The iOS implementation. Android has its own file, because each imports a native module that the
+// other platform lacks.
 import type { DeviceItem } from '@/domain/device-library/device-item';
 import { musicLibraryModule, type Song } from '@modules/device-audio/music-library';
 
