@@ -3,18 +3,21 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { IMPORT_FAILURE_MESSAGES } from '@/domain/import/import-error';
-import { type PickedFile, planImport } from '@/domain/import/import-plan';
-import type { Track } from '@/domain/track';
+import { isSidecarFile, type PickedFile, planImport } from '@/domain/import/import-plan';
+import type { Lyrics } from '@/domain/lyrics/lyrics';
+import { pickReplayGain, type ReplayGain, type Track } from '@/domain/track';
 import type { Database } from '@/services/database/database';
 import { migrateDatabase } from '@/services/database/migrate-database';
-import { importFiles, type ImportResult } from '@/services/import/import-files';
+import { importFiles } from '@/services/import/import-files';
+import type { ImportResult } from '@/services/import/import-result';
 import {
   selectCollections,
   selectCollectionTrackIds,
 } from '@/services/library/collection-repository';
 import { createLibraryStorage } from '@/services/library/library-storage';
-import { selectTracks } from '@/services/library/track-repository';
+import { selectTracks, selectTracksWhere } from '@/services/library/track-repository';
 import { consoleLogger } from '@/services/logging/logger';
+import { selectLyrics } from '@/services/lyrics/lyrics-repository';
 import { timerScheduler } from '@/services/scheduler/timer-scheduler';
 
 import { listPickedFiles } from './list-picked-files';
@@ -28,6 +31,9 @@ interface TrackReport extends Pick<Track, 'title' | 'trackNumber' | 'discNumber'
   albumArtist: string | null;
   genre: string | null;
   hasArtwork: boolean;
+  segmentStartSample: number | null;
+  replayGain: ReplayGain;
+  lyrics: Lyrics | null;
 }
 
 interface AlbumReport {
@@ -43,6 +49,7 @@ export interface LibraryReport {
   tracks: TrackReport[];
   albums: AlbumReport[];
   failures: { sourcePath: string; reason: string }[];
+  warnings: { sourcePath: string; message: string }[];
 }
 
 /** The first segment of `folder` is the inspected directory's own name. */
@@ -50,7 +57,7 @@ function getSourcePath({ folder, name }: PickedFile): string {
   return [...folder.split('/').slice(1), name].join('/');
 }
 
-function createTrackReport(file: PickedFile, track: Track): TrackReport {
+function createTrackReport(file: PickedFile, track: Track, lyrics: Lyrics | null): TrackReport {
   return {
     sourcePath: getSourcePath(file),
     title: track.title,
@@ -62,7 +69,27 @@ function createTrackReport(file: PickedFile, track: Track): TrackReport {
     discNumber: track.discNumber,
     durationMs: track.durationMs,
     hasArtwork: track.artworkPath !== null,
+    segmentStartSample: track.segmentStartSample,
+    replayGain: pickReplayGain(track),
+    lyrics,
   };
+}
+
+/** Reads the tracks from `database`, because a sidecar changes them after their own import. */
+async function selectTrackReports(
+  database: Database,
+  results: ImportResult[],
+): Promise<TrackReport[]> {
+  const reports: TrackReport[] = [];
+  for (const result of results) {
+    if (result.outcome !== 'imported' || isSidecarFile(result.file)) continue;
+    const uri = result.tracks[0]?.uri ?? null;
+    const tracks = await selectTracksWhere(database, 'uri = ? ORDER BY segmentStartSample', [uri]);
+    for (const track of tracks) {
+      reports.push(createTrackReport(result.file, track, await selectLyrics(database, track.id)));
+    }
+  }
+  return reports;
 }
 
 async function selectAlbumReports(database: Database): Promise<AlbumReport[]> {
@@ -107,17 +134,17 @@ export async function inspectLibrary(directory: string): Promise<LibraryReport> 
   const results = await importDirectory(database, directory);
   const imports = results.filter((result) => result.outcome === 'imported');
   const failures = results.filter((result) => result.outcome === 'failed');
+  const warnings = results.filter((result) => result.outcome === 'warning');
   return {
     importedCount: imports.length,
-    skippedCount: results.length - imports.length - failures.length,
+    skippedCount: results.filter((result) => result.outcome === 'skipped').length,
     failedCount: failures.length,
-    tracks: imports.flatMap(({ file, tracks }) =>
-      tracks.map((track) => createTrackReport(file, track)),
-    ),
+    tracks: await selectTrackReports(database, results),
     albums: await selectAlbumReports(database),
     failures: failures.map(({ file, reason }) => ({
       sourcePath: getSourcePath(file),
       reason: IMPORT_FAILURE_MESSAGES[reason],
     })),
+    warnings: warnings.map(({ file, message }) => ({ sourcePath: getSourcePath(file), message })),
   };
 }

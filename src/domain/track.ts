@@ -89,6 +89,11 @@ export const NEW_TRACK_DEFAULTS = {
   lastPlayedAt: null,
 } satisfies Partial<Track>;
 
+export function pickReplayGain(track: Track): ReplayGain {
+  const { trackGainDb, trackPeak, albumGainDb, albumPeak } = track;
+  return { trackGainDb, trackPeak, albumGainDb, albumPeak };
+}
+
 export const UNKNOWN_ARTIST = 'Unknown artist';
 
 export function getArtistLabel(track: Pick<Track, 'artist'>): string {

@@ -12,7 +12,7 @@ export function ImportMenuSheet(): ReactElement {
         <MenuItem
           icon="musical-notes"
           label="Import files"
-          description="Choose one or more songs"
+          description="Songs, CUE sheets and lyrics"
           onPress={() => startImport('files')}
         />
         <MenuItem

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { FlatList } from 'react-native';
+import { SectionList } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,7 +11,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { IMPORT_FAILURE_MESSAGES } from '@/domain/import/import-error';
 import { SUPPORTED_FORMAT_LABELS } from '@/domain/text/format';
 import { useStoreState } from '@/hooks/use-app';
-import type { ImportFailure, ImportProgress } from '@/stores/import/import-store';
+import type { ImportFailure, ImportWarning } from '@/services/import/import-result';
+import type { ImportProgress } from '@/stores/import/import-store';
 import { SIZES } from '@/styles/metrics';
 
 import { ImportSummary } from './import-summary';
@@ -23,12 +24,35 @@ const TITLES: Record<ImportProgress['status'], string> = {
   cancelled: 'Import cancelled',
 };
 
-function FailureRow({ failure }: { failure: ImportFailure }): ReactElement {
+function ProblemRow({ problem }: { problem: ImportFailure | ImportWarning }): ReactElement {
+  const isFailure = problem.outcome === 'failed';
   return (
     <ListRow
-      title={failure.file.name}
-      subtitle={IMPORT_FAILURE_MESSAGES[failure.reason]}
-      leading={<IconTile icon="document-outline" tone="error" size={SIZES.touchTarget} />}
+      title={problem.file.name}
+      subtitle={isFailure ? IMPORT_FAILURE_MESSAGES[problem.reason] : problem.message}
+      leading={
+        <IconTile
+          icon={isFailure ? 'document-outline' : 'warning-outline'}
+          tone={isFailure ? 'error' : 'accent'}
+          size={SIZES.touchTarget}
+        />
+      }
+    />
+  );
+}
+
+function ImportReport({ progress }: { progress: ImportProgress }): ReactElement {
+  const sections: { title: string; data: (ImportFailure | ImportWarning)[] }[] = [
+    { title: 'Couldn’t import', data: progress.failures },
+    { title: 'Warnings', data: progress.warnings },
+  ];
+  return (
+    <SectionList
+      sections={sections.filter(({ data }) => data.length > 0)}
+      stickySectionHeadersEnabled={false}
+      renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
+      renderItem={({ item }) => <ProblemRow problem={item} />}
+      ListHeaderComponent={<ImportSummary progress={progress} />}
     />
   );
 }
@@ -58,16 +82,7 @@ export function ImportProgressSheet(): ReactElement {
           message={`Duskdial plays ${SUPPORTED_FORMAT_LABELS.join(', ')} files.`}
         />
       ) : (
-        <FlatList
-          data={progress.failures}
-          renderItem={({ item }) => <FailureRow failure={item} />}
-          ListHeaderComponent={
-            <>
-              <ImportSummary progress={progress} />
-              {progress.failures.length > 0 && <SectionHeader title="Couldn’t import" />}
-            </>
-          }
-        />
+        <ImportReport progress={progress} />
       )}
     </Sheet>
   );

@@ -1,8 +1,17 @@
+import * as z from 'zod';
+
 import type { ReplayGain } from '@/domain/track';
 
 export const REPLAY_GAIN_MODES = ['off', 'track', 'album'] as const;
 
 export type ReplayGainMode = (typeof REPLAY_GAIN_MODES)[number];
+
+export const replayGainSchema: z.ZodType<ReplayGain> = z.object({
+  trackGainDb: z.number().nullable(),
+  trackPeak: z.number().positive().nullable(),
+  albumGainDb: z.number().nullable(),
+  albumPeak: z.number().positive().nullable(),
+});
 
 const FULL_SCALE = 1;
 

@@ -1,3 +1,4 @@
+import { formatByteCount } from '@/domain/text/format';
 import type { Track } from '@/domain/track';
 
 import { getExactDurationSec } from './transition';
@@ -27,4 +28,10 @@ export function convertSamplesToMs(sampleCount: number, sampleRate: number): num
 export function getFileDurationMs({ imageSampleCount, sampleRate, durationMs }: Track): number {
   if (imageSampleCount === null || sampleRate === null) return durationMs;
   return convertSamplesToMs(imageSampleCount, sampleRate);
+}
+
+/** "28 MB", or "312 MB (whole disc)" for a track that shares its file. */
+export function formatFileSize(track: Track): string {
+  const size = formatByteCount(track.byteCount);
+  return isImageTrack(track) ? `${size} (whole disc)` : size;
 }

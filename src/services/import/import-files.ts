@@ -1,81 +1,92 @@
-import { ImportError, type ImportFailureReason } from '@/domain/import/import-error';
-import type { ImportTask, PickedFile } from '@/domain/import/import-plan';
-import type { Track } from '@/domain/track';
-import { insertImportedTracks } from '@/services/cloud/insert-imported-tracks';
-import type { LibraryStorage } from '@/services/library/library-storage';
-import { updateTrack } from '@/services/library/track-repository';
+import takeWhile from 'lodash/takeWhile';
 
+import { ImportError } from '@/domain/import/import-error';
+import type { ImportTask, PickedFile } from '@/domain/import/import-plan';
+import { insertImportedTracks } from '@/services/cloud/insert-imported-tracks';
+import type { SqlExecutor } from '@/services/database/database';
+import { selectLocalTracksByHash, updateTrack } from '@/services/library/track-repository';
+import { saveFileLyrics } from '@/services/lyrics/lyrics-repository';
+
+import { createAudioFileFinder } from './audio-file-finder';
+import type { ImportResult } from './import-result';
+import { type ImportContext, importSidecar } from './import-sidecar';
 import { type ImportServices, type StagedImport, stageImport } from './stage-track';
 
 const MAX_BATCH_FILE_COUNT = 100;
 const MAX_BATCH_DURATION_MS = 500;
 
-export type ImportResult =
-  | { outcome: 'imported'; file: PickedFile; tracks: Track[] }
-  | { outcome: 'skipped'; file: PickedFile }
-  | { outcome: 'failed'; file: PickedFile; reason: ImportFailureReason };
-
 export interface ImportOptions {
   /** Aborting stops the import after the current file and keeps what was imported. */
   signal: AbortSignal;
   onFileStart(file: PickedFile): void;
-  /** Called after each transaction, with one result for each of its files. */
+  /** Called when a batch has been saved, with one result for each of its files. */
   onBatchEnd(results: ImportResult[]): void;
 }
 
-type ImportDependencies = ImportServices & { libraryStorage: LibraryStorage };
-
-interface Batch {
-  stagedImports: StagedImport[];
-  results: ImportResult[];
-}
-
-/** Stages a prefix of `tasks`: as many files as fit in MAX_BATCH_DURATION_MS. */
-async function stageBatch(
-  services: ImportServices,
+/** Runs `runTask` on a prefix of `tasks`: as many as fit in MAX_BATCH_DURATION_MS. */
+async function runBatch(
+  { scheduler }: ImportContext,
   tasks: readonly ImportTask[],
   { signal, onFileStart }: ImportOptions,
-): Promise<Batch> {
-  const { scheduler, logger } = services;
+  runTask: (task: ImportTask) => Promise<ImportResult>,
+): Promise<ImportResult[]> {
   const deadlineMs = scheduler.getCurrentTimeMs() + MAX_BATCH_DURATION_MS;
-  const stagedImports: StagedImport[] = [];
   const results: ImportResult[] = [];
   for (const task of tasks) {
-    const { file } = task;
-    onFileStart(file);
-    try {
-      const pendingHashes = stagedImports.map(({ contentHash }) => contentHash);
-      const stagedImport = await stageImport(services, task, pendingHashes);
-      if (stagedImport) {
-        stagedImports.push(stagedImport);
-        results.push({ outcome: 'imported', file, tracks: stagedImport.newTracks });
-      } else {
-        results.push({ outcome: 'skipped', file });
-      }
-    } catch (error) {
-      if (!(error instanceof ImportError)) logger.logError(error);
-      const reason = error instanceof ImportError ? error.reason : 'notSaved';
-      results.push({ outcome: 'failed', file, reason });
-    }
+    onFileStart(task.file);
+    results.push(await runTask(task));
     if (signal.aborted || scheduler.getCurrentTimeMs() >= deadlineMs) break;
   }
-  return { stagedImports, results };
+  return results;
+}
+
+/** Appends to `stagedImports` unless the file fails or is a duplicate. */
+async function stageAudioFile(
+  context: ImportContext,
+  task: ImportTask,
+  stagedImports: StagedImport[],
+): Promise<ImportResult> {
+  const { file } = task;
+  try {
+    const pendingHashes = stagedImports.map((staged) => staged.contentHash);
+    const { contentHash, stagedImport } = await stageImport(context, task, pendingHashes);
+    context.audioFileFinder.addSelectedFile({ ...file, contentHash });
+    if (!stagedImport) return { outcome: 'skipped', file };
+    stagedImports.push(stagedImport);
+    return { outcome: 'imported', file, tracks: stagedImport.newTracks };
+  } catch (error) {
+    context.audioFileFinder.addSelectedFile({ ...file, contentHash: null });
+    if (error instanceof ImportError) return { outcome: 'failed', file, reason: error.reason };
+    context.logger.logError(error);
+    return { outcome: 'failed', file, reason: 'notSaved' };
+  }
+}
+
+async function writeRows(transaction: SqlExecutor, stagedImports: StagedImport[]): Promise<void> {
+  const newTracks = stagedImports.flatMap((staged) => staged.newTracks);
+  await insertImportedTracks(transaction, newTracks);
+  for (const track of stagedImports.flatMap((staged) => staged.restoredTracks)) {
+    await updateTrack(transaction, track.id, { availability: 'available' });
+  }
+  for (const { contentHash, lyrics } of stagedImports) {
+    if (!lyrics) continue;
+    // A track that replaced a cloud track is stored under that one's id.
+    const savedTracks = await selectLocalTracksByHash(transaction, contentHash);
+    await saveFileLyrics(transaction, savedTracks, lyrics);
+  }
 }
 
 async function commitBatch(
-  { libraryStorage, logger }: ImportDependencies,
-  { stagedImports, results }: Batch,
+  { libraryStorage, logger }: ImportContext,
+  stagedImports: StagedImport[],
+  results: ImportResult[],
 ): Promise<ImportResult[]> {
   if (stagedImports.length === 0) return results;
   try {
     const stagedFiles = stagedImports.flatMap((staged) => staged.stagedFiles);
-    await libraryStorage.commitChange(stagedFiles, async (transaction) => {
-      const newTracks = stagedImports.flatMap((staged) => staged.newTracks);
-      await insertImportedTracks(transaction, newTracks);
-      for (const track of stagedImports.flatMap((staged) => staged.restoredTracks)) {
-        await updateTrack(transaction, track.id, { availability: 'available' });
-      }
-    });
+    await libraryStorage.commitChange(stagedFiles, (transaction) =>
+      writeRows(transaction, stagedImports),
+    );
     return results;
   } catch (error) {
     logger.logError(error);
@@ -88,17 +99,28 @@ async function commitBatch(
   }
 }
 
+/** A sidecar needs its audio to be committed, so a batch holds only audio or only sidecars. */
+function getBatchTasks(tasks: readonly ImportTask[], startIndex: number): ImportTask[] {
+  const nextTasks = tasks.slice(startIndex, startIndex + MAX_BATCH_FILE_COUNT);
+  return takeWhile(nextTasks, ({ kind }) => kind === nextTasks[0]?.kind);
+}
+
 /** Imports `tasks` in batches. A file that fails is reported and the others continue. */
 export async function importFiles(
-  dependencies: ImportDependencies,
+  services: ImportServices,
   tasks: readonly ImportTask[],
   options: ImportOptions,
 ): Promise<void> {
+  const context = { ...services, audioFileFinder: createAudioFileFinder(services.database) };
   let taskIndex = 0;
   while (taskIndex < tasks.length && !options.signal.aborted) {
-    const batchTasks = tasks.slice(taskIndex, taskIndex + MAX_BATCH_FILE_COUNT);
-    const batch = await stageBatch(dependencies, batchTasks, options);
-    options.onBatchEnd(await commitBatch(dependencies, batch));
-    taskIndex += batch.results.length;
+    const stagedImports: StagedImport[] = [];
+    const results = await runBatch(context, getBatchTasks(tasks, taskIndex), options, (task) =>
+      task.kind === 'audio'
+        ? stageAudioFile(context, task, stagedImports)
+        : importSidecar(context, task.kind, task.file),
+    );
+    options.onBatchEnd(await commitBatch(context, stagedImports, results));
+    taskIndex += results.length;
   }
 }

@@ -4,11 +4,16 @@ import { nanoid } from 'nanoid/non-secure';
 import { ImportError, MAX_IMPORT_BYTE_COUNT } from '@/domain/import/import-error';
 import type { ImportTask, PickedFile } from '@/domain/import/import-plan';
 import { interpretTags } from '@/domain/import/interpret-tags';
+import type { Lyrics } from '@/domain/lyrics/lyrics';
 import { NEW_TRACK_DEFAULTS, type Track } from '@/domain/track';
 import type { AppServices } from '@/services/app-services';
 import { type FileStorage, readStoredFile } from '@/services/files/file-storage';
 import { readPickedFile } from '@/services/files/read-picked-file';
-import { createStagingPath, type StagedFile } from '@/services/library/library-storage';
+import {
+  createStagingPath,
+  type LibraryStorage,
+  type StagedFile,
+} from '@/services/library/library-storage';
 import { selectLocalTracksByHash } from '@/services/library/track-repository';
 import { readMetadata } from '@/services/metadata/read-metadata';
 
@@ -19,13 +24,18 @@ const TRACK_ID_LENGTH = 12;
 /** Left free for the database, artwork and the system. */
 const RESERVED_BYTE_COUNT = 50_000_000;
 
-export type ImportServices = Pick<AppServices, 'database' | 'fileStorage' | 'scheduler' | 'logger'>;
+export type ImportServices = Pick<
+  AppServices,
+  'database' | 'fileStorage' | 'scheduler' | 'logger'
+> & {
+  libraryStorage: LibraryStorage;
+};
 
 export interface StagedImport {
-  file: PickedFile;
   contentHash: string;
   stagedFiles: StagedFile[];
   newTracks: Track[];
+  lyrics: Lyrics | null;
   /** Existing tracks whose file was missing and that this import restores. */
   restoredTracks: Track[];
 }
@@ -75,7 +85,7 @@ async function stageNewTrack(
   contentHash: string,
 ): Promise<StagedImport> {
   const { fileStorage, scheduler } = services;
-  const { rawTags, properties, artwork } = await readStoredFile(
+  const { rawTags, properties, replayGain, lyrics, artwork } = await readStoredFile(
     fileStorage,
     stagingPath,
     readMetadata,
@@ -86,6 +96,7 @@ async function stageNewTrack(
     ...NEW_TRACK_DEFAULTS,
     ...interpretTags(rawTags, file),
     ...properties,
+    ...replayGain,
     id: createTrackId(),
     source: 'local',
     uri: `${TRACK_DIRECTORY}/${contentHash}.${properties.format}`,
@@ -97,25 +108,25 @@ async function stageNewTrack(
     addedAt: scheduler.getCurrentTimeMs(),
   };
   const stagedFiles = compact([{ stagingPath, path: track.uri }, stagedArtwork]);
-  return { file, contentHash, stagedFiles, newTracks: [track], restoredTracks: [] };
+  return { contentHash, stagedFiles, newTracks: [track], lyrics, restoredTracks: [] };
 }
 
 /**
- * Copies a file to the staging directory and reads it. Returns null if its content is already in
- * the library or in `pendingHashes`. Leaves no file behind unless it returns a StagedImport.
+ * Copies a file to the staging directory and reads it. `stagedImport` is null if the content is
+ * already in the library or in `pendingHashes`. Only a StagedImport leaves a file behind.
  */
 export async function stageImport(
   services: ImportServices,
   task: ImportTask,
   pendingHashes: readonly string[],
-): Promise<StagedImport | null> {
+): Promise<{ contentHash: string; stagedImport: StagedImport | null }> {
   const { database, fileStorage } = services;
   const stagingPath = createStagingPath();
   let stagedImport: StagedImport | null = null;
   try {
     await copyPickedFile(fileStorage, task.file, stagingPath);
     const contentHash = await fileStorage.hashFile(stagingPath);
-    if (pendingHashes.includes(contentHash)) return null;
+    if (pendingHashes.includes(contentHash)) return { contentHash, stagedImport };
 
     const existingTracks = await selectLocalTracksByHash(database, contentHash);
     const existingPath = existingTracks[0]?.uri;
@@ -123,14 +134,14 @@ export async function stageImport(
       stagedImport = await stageNewTrack(services, task, stagingPath, contentHash);
     } else if (!(await fileStorage.hasFile(existingPath))) {
       stagedImport = {
-        file: task.file,
         contentHash,
         stagedFiles: [{ stagingPath, path: existingPath }],
         newTracks: [],
+        lyrics: null,
         restoredTracks: existingTracks,
       };
     }
-    return stagedImport;
+    return { contentHash, stagedImport };
   } finally {
     if (!stagedImport) await fileStorage.deleteFile(stagingPath);
   }

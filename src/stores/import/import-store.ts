@@ -1,17 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ImportFailureReason } from '@/domain/import/import-error';
 import { type ImportTask, type PickedFile, planImport } from '@/domain/import/import-plan';
 import { createTaskQueue } from '@/services/async/task-queue';
 import type { FileSelection } from '@/services/files/file-picker';
-import { importFiles, type ImportResult } from '@/services/import/import-files';
+import { importFiles } from '@/services/import/import-files';
+import type { ImportFailure, ImportResult, ImportWarning } from '@/services/import/import-result';
 import { invalidateLibraryQueries } from '@/stores/library/library-queries';
 import type { StoreContext } from '@/stores/store-context';
-
-export interface ImportFailure {
-  file: PickedFile;
-  reason: ImportFailureReason;
-}
 
 export interface ImportProgress {
   status: 'idle' | 'running' | 'done' | 'cancelled';
@@ -19,6 +14,7 @@ export interface ImportProgress {
   importedCount: number;
   skippedCount: number;
   failures: ImportFailure[];
+  warnings: ImportWarning[];
   currentFileName: string;
   latestArtworkPath: string | null;
 }
@@ -39,12 +35,14 @@ const IDLE_PROGRESS: ImportProgress = {
   importedCount: 0,
   skippedCount: 0,
   failures: [],
+  warnings: [],
   currentFileName: '',
   latestArtworkPath: null,
 };
 
 export function getProcessedCount(progress: ImportProgress): number {
-  return progress.importedCount + progress.skippedCount + progress.failures.length;
+  const { importedCount, skippedCount, failures, warnings } = progress;
+  return importedCount + skippedCount + failures.length + warnings.length;
 }
 
 export function getProgressPercent(progress: ImportProgress): number {
@@ -63,6 +61,8 @@ function addResult(progress: ImportProgress, result: ImportResult): ImportProgre
       return { ...progress, skippedCount: progress.skippedCount + 1 };
     case 'failed':
       return { ...progress, failures: [...progress.failures, result] };
+    case 'warning':
+      return { ...progress, warnings: [...progress.warnings, result] };
   }
 }
 
@@ -81,7 +81,9 @@ export function createImportStore(context: StoreContext): ImportStore {
         signal,
         onFileStart: (file) => set({ currentFileName: file.name }),
         onBatchEnd(results) {
-          const storedResults = results.filter(({ outcome }) => outcome !== 'failed');
+          const storedResults = results.filter(
+            ({ outcome }) => outcome === 'imported' || outcome === 'skipped',
+          );
           storedFiles.push(...storedResults.map(({ file }) => file));
           set(results.reduce(addResult, get()));
           invalidateLibraryQueries(context.queryClient);

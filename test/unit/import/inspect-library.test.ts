@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import { inspectLibrary } from '@dev/node/inspect-library';
 import expected from '@test/fixtures/library-cases/expected.json';
-import { getLibraryCasePath } from '@test/support/fixtures';
+import { getFixturePath, getLibraryCasePath } from '@test/support/fixtures';
 
 let report;
 beforeAll(async () => {
@@ -24,5 +24,13 @@ test('groups the library cases into the expected albums', () => {
 test('gives source paths relative to the directory', () => {
   expect(report.tracks).toContainEqual(
     expect.objectContaining({ sourcePath: 'Loose/Kitchen Demo.MP3' }),
+  );
+});
+
+test('lists the CUE tracks of an image under its path', async () => {
+  const { tracks } = await inspectLibrary(getFixturePath('sidecars'));
+
+  expect(tracks).toMatchObject(
+    ['Departure', 'Café on Deck', 'Arrival'].map((title) => ({ title, sourcePath: 'disc.flac' })),
   );
 });
