@@ -1,6 +1,6 @@
 // The contract between the app and the functions. Times are milliseconds since the Unix epoch.
 import type { Station } from '@/domain/station';
-import type { AudioFormat, AudioProperties, TrackTags } from '@/domain/track';
+import type { AudioFormat, AudioProperties, ReplayGain, TrackTags } from '@/domain/track';
 
 /** Each function takes a POST with a JSON body and `Authorization: Bearer <ID token>`. */
 export interface ApiFunctions {
@@ -29,6 +29,9 @@ export interface ApiLimits {
   maxFileCount: 50_000;
   /** Of each text tag and of `fileName`. */
   maxTextLength: 1000;
+  maxSegmentCount: 99;
+  /** Of each text tag of a segment. */
+  maxSegmentTextLength: 200;
   maxPageSize: 1000;
 }
 
@@ -98,11 +101,22 @@ export interface CloudArtwork extends FileContent {
   extension: 'jpg' | 'png' | 'webp' | 'gif' | 'bmp';
 }
 
+/** One track of a disc image. */
+export interface CloudSegment {
+  startSample: number;
+  sampleCount: number;
+  tags: TrackTags;
+  replayGain: ReplayGain;
+}
+
 export interface CloudFileMetadata extends FileContent {
   /** For display only: it is not safe as a path. */
   fileName: string;
   tags: TrackTags;
   properties: AudioProperties & { format: AudioFormat };
+  replayGain: ReplayGain;
+  /** Empty unless the file is a disc image. */
+  segments: CloudSegment[];
   /** Counts towards the quota. */
   artwork: CloudArtwork | null;
 }

@@ -6,5 +6,7 @@ export const LIMITS: ApiLimits = {
   quotaByteCount: 20_000_000_000,
   maxFileCount: 50_000,
   maxTextLength: 1000,
+  maxSegmentCount: 99,
+  maxSegmentTextLength: 200,
   maxPageSize: 1000,
 };

@@ -1,4 +1,6 @@
-import { type PickedFile, planImport } from '@/domain/import/import-plan';
+import partition from 'lodash/partition';
+
+import { isSidecarFile, type PickedFile, planImport } from '@/domain/import/import-plan';
 import type { AppStores } from '@/stores/app-stores';
 import type { StoreContext } from '@/stores/store-context';
 
@@ -17,10 +19,18 @@ export function connectSharedFiles(
   async function importSharedFiles(): Promise<void> {
     const selection = await filePicker.listSharedFiles();
     if (!selection) return;
-    const files = selection.files.filter((file) => !attemptedFileKeys.has(getFileKey(file)));
-    const tasks = planImport(selection.kind, files);
+    const [attemptedFiles, newFiles] = partition(selection.files, (file) =>
+      attemptedFileKeys.has(getFileKey(file)),
+    );
+    const tasks = planImport(selection.kind, newFiles);
     if (tasks.length === 0) return;
     tasks.forEach(({ file }) => attemptedFileKeys.add(getFileKey(file)));
+    // A CUE sheet or a lyrics file may have arrived before its audio.
+    const folders = new Set(tasks.map(({ file }) => file.folder));
+    const sidecars = attemptedFiles.filter(
+      (file) => isSidecarFile(file) && folders.has(file.folder),
+    );
+    const files = [...newFiles, ...sidecars];
     await importStore.getState().importSelection({ ...selection, files });
   }
 

@@ -1,4 +1,5 @@
 import { getCloudFailureReason } from '@/domain/cloud/cloud-error';
+import { canUploadTrack } from '@/domain/cloud/cloud-file';
 import { downloadTrack } from '@/services/cloud/download-content';
 import { prepareUpload } from '@/services/cloud/prepare-upload';
 import { createAccountStore } from '@/stores/account/account-store';
@@ -22,8 +23,10 @@ export async function createAccountStores(
   const cloudStore = createCloudStore(context, stores.playerStore);
 
   async function runUpload({ ownerId, track, signal, onProgress }: TransferTask): Promise<void> {
+    // The tracks of a disc image share one file, which the first of their jobs uploads.
+    if (!canUploadTrack(track)) return;
     try {
-      const file = await prepareUpload(context.fileStorage, track);
+      const file = await prepareUpload(context, track);
       const upload = await context.mediaStore.upload(track.id, file, onProgress, signal);
       await cloudStore.getState().recordUpload(ownerId, upload);
     } catch (error) {

@@ -26,6 +26,7 @@ export const TEXT_STYLES = {
   wheelSelected: createTextStyle(52, 62, 700, -1),
   wheelNeighbour: createTextStyle(32, 38, 400, -1),
   largeTitle: createTextStyle(32, 38, 800, -0.9),
+  lyric: createTextStyle(28, 34, 800, -0.7),
   title: createTextStyle(24, 30, 800, -0.6),
   sheetTitle: createTextStyle(22, 28, 700, -0.5),
   heading: createTextStyle(18, 24, 700, -0.35),

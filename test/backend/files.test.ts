@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { adminAuth, callFunction, callFunctionOrThrow } from './support/emulators';
 import { getContext, hasObject, seedFileRecords } from './support/server-context';
 import {
+  createMetadata,
   describeContent,
   getUsage,
   putBytes,
@@ -50,6 +51,21 @@ describe('listCloud', () => {
     const { files } = await callFunctionOrThrow(user, 'listCloud');
 
     expect(files).toEqual([{ ...metadata, key, uploadedAt: expect.any(Number) }]);
+  });
+
+  test('returns the segments of a disc image', async () => {
+    const { tags, replayGain } = createMetadata();
+    const segments = [0, 588].map((startSample) => ({
+      startSample,
+      sampleCount: 588,
+      tags,
+      replayGain,
+    }));
+    await uploadFile(user, { metadata: { segments } });
+
+    const { files } = await callFunctionOrThrow(user, 'listCloud');
+
+    expect(files[0].segments).toEqual(segments);
   });
 
   test('omits an incomplete upload', async () => {

@@ -61,6 +61,7 @@ describe('authentication', () => {
 describe('validation', () => {
   const metadata = createMetadata();
   const artwork = { byteCount: 1, contentHash: metadata.contentHash, extension: 'jpg' };
+  const segment = { ...metadata, startSample: 0, sampleCount: 1 };
 
   test.each([
     ['createUpload', 'byteCount', { ...metadata, byteCount: -1 }],
@@ -78,6 +79,7 @@ describe('validation', () => {
       'artwork.extension',
       { ...metadata, artwork: { ...artwork, extension: 'svg' } },
     ],
+    ['createUpload', 'segments', { ...metadata, segments: Array(100).fill(segment) }],
     ['completeUpload', 'key', {}],
     ['getDownloadUrl', 'key', { key: '../../other/files/key' }],
     ['listCloud', 'pageSize', { pageSize: 1001 }],

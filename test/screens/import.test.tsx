@@ -4,6 +4,7 @@ import { getLibraryCasePath, TAGGED_FILES } from '@test/support/fixtures';
 import { selectDirectory, selectFiles } from '@test/support/import';
 import { seedTracks } from '@test/support/library';
 import { pressButton, renderApp } from '@test/support/render-app';
+import { writeFiles } from '@test/support/sidecars';
 import { launchTestApp } from '@test/support/test-app';
 
 async function renderLibraryWithSelection(selection, tracks = []) {
@@ -91,4 +92,15 @@ test('"Cancel import" stops after the current file', async () => {
 
   expect(await screen.findByText('Import cancelled')).toBeOnTheScreen();
   expect(screen.getByLabelText('1 imported')).toBeOnTheScreen();
+});
+
+test('the report says why a CUE sheet was not used', async () => {
+  const directory = writeFiles({ 'disc.cue': '' });
+  await renderLibraryWithSelection(selectDirectory(directory));
+
+  await pressButton('Import files');
+
+  expect(
+    await screen.findByText('CUE sheet not used. It lists no audio tracks.'),
+  ).toBeOnTheScreen();
 });

@@ -215,6 +215,15 @@ describe('Queue', () => {
 });
 
 describe('Settings', () => {
+  test('the ReplayGain control selects a mode', async () => {
+    const app = await startPlayback();
+    await renderApp(app, '/settings');
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Album' }));
+
+    expect(app.settingsStore.getState().replayGainMode).toBe('album');
+  });
+
   test('the gapless switch turns gapless off', async () => {
     const app = await startPlayback();
     await renderApp(app, '/settings');

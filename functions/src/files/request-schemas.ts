@@ -1,21 +1,18 @@
 import * as z from 'zod';
 
-import { AUDIO_FORMATS } from '@/domain/track';
+import { replayGainSchema } from '@/domain/playback/replay-gain';
+import { AUDIO_FORMATS, type TrackTags } from '@/domain/track';
 import { LIMITS } from '@functions/limits';
 
-const textSchema = z.string().max(LIMITS.maxTextLength);
 const nullableNumberSchema = z.number().nonnegative().nullable();
 const byteCountSchema = z.int().positive();
 const contentHashSchema = z
   .string()
   .regex(/^[0-9a-f]{32}$/, 'expected an MD5 in lowercase hexadecimal');
 
-export const fileMetadataSchema = z.object({
-  fileName: textSchema.min(1),
-  // A file over the size limit is refused with 403 `quota`, after the premium check.
-  byteCount: byteCountSchema,
-  contentHash: contentHashSchema,
-  tags: z.object({
+function createTagsSchema(maxTextLength: number): z.ZodType<TrackTags> {
+  const textSchema = z.string().max(maxTextLength);
+  return z.object({
     title: textSchema,
     artist: textSchema,
     album: textSchema,
@@ -25,7 +22,22 @@ export const fileMetadataSchema = z.object({
     year: nullableNumberSchema,
     trackNumber: nullableNumberSchema,
     discNumber: nullableNumberSchema,
-  }),
+  });
+}
+
+const segmentSchema = z.object({
+  startSample: z.int().nonnegative(),
+  sampleCount: z.int().positive(),
+  tags: createTagsSchema(LIMITS.maxSegmentTextLength),
+  replayGain: replayGainSchema,
+});
+
+export const fileMetadataSchema = z.object({
+  fileName: z.string().min(1).max(LIMITS.maxTextLength),
+  // A file over the size limit is refused with 403 `quota`, after the premium check.
+  byteCount: byteCountSchema,
+  contentHash: contentHashSchema,
+  tags: createTagsSchema(LIMITS.maxTextLength),
   properties: z.object({
     format: z.enum(AUDIO_FORMATS),
     durationMs: z.number().nonnegative(),
@@ -34,6 +46,8 @@ export const fileMetadataSchema = z.object({
     bitDepth: nullableNumberSchema,
     bitrateKbps: nullableNumberSchema,
   }),
+  replayGain: replayGainSchema,
+  segments: z.array(segmentSchema).max(LIMITS.maxSegmentCount),
   artwork: z
     .object({
       byteCount: byteCountSchema.max(LIMITS.maxArtworkByteCount),

@@ -4,18 +4,23 @@ import { closeSheetAndRun, trackParamsSchema } from '@/components/library/librar
 import { SheetLoader } from '@/components/library/sheet-loader';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { isStreamOnly } from '@/domain/cloud/cloud-file';
+import { isImageTrack } from '@/domain/playback/segment';
 import type { Track } from '@/domain/track';
 import { useStores } from '@/hooks/use-app';
 import { useRouteParams } from '@/hooks/use-route-params';
 
 function DeletionConfirmation({ track }: { track: Track }): ReactElement {
   const { deleteFile, removeDownload } = useStores().cloudStore.getState();
-  const { cloudKey, id, title } = track;
+  const { cloudKey, id } = track;
+  const title = isImageTrack(track) ? track.album : track.title;
+  const scope = isImageTrack(track)
+    ? 'This affects every song on the disc, as they share one file. '
+    : '';
   if (cloudKey === null) {
     return (
       <ConfirmSheet
         title={`Remove “${title}”?`}
-        message="It’s no longer in your cloud, so it can’t be downloaded again. It also leaves your playlists."
+        message={`${scope}It’s no longer in your cloud, so it can’t be downloaded again. It also leaves your playlists.`}
         confirmLabel="Remove download"
         onConfirm={() => closeSheetAndRun(() => removeDownload(id))}
       />
@@ -26,8 +31,8 @@ function DeletionConfirmation({ track }: { track: Track }): ReactElement {
       title={`Delete “${title}” from your cloud?`}
       message={
         isStreamOnly(track)
-          ? 'This phone has no copy, so the song also leaves your playlists. This can’t be undone.'
-          : 'The copy on this phone stays. Your other devices can no longer stream it.'
+          ? `${scope}This phone has no copy, so it also leaves your playlists. This can’t be undone.`
+          : `${scope}The copy on this phone stays. Your other devices can no longer stream it.`
       }
       confirmLabel="Delete from cloud"
       onConfirm={() => closeSheetAndRun(() => deleteFile(cloudKey))}

@@ -4,7 +4,8 @@ import { Cover } from '@/components/ui/cover';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SkeletonRow } from '@/components/ui/skeleton-rows';
-import { formatByteCount, joinDetails } from '@/domain/text/format';
+import { formatFileSize } from '@/domain/playback/segment';
+import { joinDetails } from '@/domain/text/format';
 import { getArtistLabel } from '@/domain/track';
 import { useTrack } from '@/hooks/use-track';
 
@@ -26,7 +27,7 @@ export function UploadChoiceRow({
       role="checkbox"
       aria-checked={isSelected}
       title={track.title}
-      subtitle={joinDetails(getArtistLabel(track), formatByteCount(track.byteCount))}
+      subtitle={joinDetails(getArtistLabel(track), formatFileSize(track))}
       leading={<Cover artworkPaths={[track.artworkPath]} />}
       detail={
         <Icon

@@ -27,7 +27,7 @@ export function UsageMeter(): ReactElement {
           {` of ${formatByteCount(quotaByteCount)} used`}
         </AppText>
         <AppText variant="subtitle" color="secondaryText">
-          {usage ? formatCount(usage.fileCount, 'song') : 'Checking…'}
+          {usage ? formatCount(usage.fileCount, 'file') : 'Checking…'}
         </AppText>
       </View>
       <ProgressBar

@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Cover } from '@/components/ui/cover';
 import { Sheet, SheetScrollView } from '@/components/ui/sheet';
+import { formatFileSize } from '@/domain/playback/segment';
 import {
   formatAudioProperties,
-  formatByteCount,
   formatDate,
   formatInteger,
   formatPlaybackTime,
@@ -49,7 +49,7 @@ function getFileDetails(track: Track): Details {
   return {
     Source: SOURCE_LABELS[track.source],
     Format: formatAudioProperties(track),
-    Size: track.byteCount > 0 ? formatByteCount(track.byteCount) : null,
+    Size: track.byteCount > 0 ? formatFileSize(track) : null,
     Folder: track.folder,
     File: track.fileName,
     Added: formatDate(track.addedAt),

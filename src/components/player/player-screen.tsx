@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LyricsButton } from '@/components/lyrics/lyrics-button';
+import { LyricsView } from '@/components/lyrics/lyrics-view';
 import { EmptyState } from '@/components/ui/empty-state';
 import { OverlayScreen } from '@/components/ui/overlay-screen';
 import type { Media } from '@/domain/media';
 import { useStoreState } from '@/hooks/use-app';
+import { useLyrics } from '@/hooks/use-lyrics';
 import { GAPS, INSETS } from '@/styles/metrics';
 
 import { FailureNotice } from './failure-notice';
@@ -35,6 +38,9 @@ function TransportPanel({ media }: { media: Media }): ReactElement {
 
 export function PlayerScreen(): ReactElement {
   const media = useStoreState('playerStore', (state) => state.currentMedia);
+  const lyrics = useLyrics(media);
+  const [isLyricsOn, setIsLyricsOn] = useState(false);
+  const visibleLyrics = isLyricsOn ? lyrics : null;
   if (!media) {
     return (
       <OverlayScreen isDismissible>
@@ -51,12 +57,17 @@ export function PlayerScreen(): ReactElement {
     <OverlayScreen isDismissible backdrop={<PlayerBackdrop media={media} />}>
       <PlayerHeader />
       <SkipSwipeArea>
-        <PlayerCover media={media} />
-        <PlayerTitle media={media} />
+        {!visibleLyrics && <PlayerCover media={media} />}
+        <PlayerTitle media={media} isCompact={visibleLyrics !== null}>
+          {lyrics && (
+            <LyricsButton isActive={isLyricsOn} onPress={() => setIsLyricsOn(!isLyricsOn)} />
+          )}
+        </PlayerTitle>
+        {visibleLyrics && <LyricsView key={visibleLyrics.trackId} lyrics={visibleLyrics} />}
       </SkipSwipeArea>
-      <View style={styles.controls}>
+      <View style={[styles.controls, visibleLyrics && styles.compactControls]}>
         <TransportPanel media={media} />
-        <PlayerFooter />
+        {!visibleLyrics && <PlayerFooter />}
       </View>
     </OverlayScreen>
   );
@@ -71,4 +82,5 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: GAPS.row,
   },
+  compactControls: { minHeight: 0 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FavouriteStationButton } from '@/components/radio/favourite-station-button';
@@ -9,6 +9,8 @@ import { getMediaSubtitle, getMediaTitle, type Media } from '@/domain/media';
 import { useStores, useStoreState } from '@/hooks/use-app';
 import { useTrack } from '@/hooks/use-track';
 import { COMPACT_FONT_SCALE, GAPS } from '@/styles/metrics';
+
+import { MediaCover } from './media-cover';
 
 function FavouriteTrackButton({ trackId }: { trackId: string }): ReactElement {
   const { setFavourite } = useStores().libraryStore.getState();
@@ -30,21 +32,30 @@ function FavouriteTrackButton({ trackId }: { trackId: string }): ReactElement {
   );
 }
 
-export function PlayerTitle({ media }: { media: Media }): ReactElement {
+interface PlayerTitleProps {
+  media: Media;
+  /** Smaller, with a thumbnail, for when the lyrics replace the artwork. */
+  isCompact: boolean;
+  /** A button before the favourite button. */
+  children: ReactNode;
+}
+
+export function PlayerTitle({ media, isCompact, children }: PlayerTitleProps): ReactElement {
   const streamTitle = useStoreState('playerStore', (state) => state.streamTitle);
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
+      {isCompact && <MediaCover media={media} />}
+      <View style={[styles.text, isCompact && styles.compactText]}>
         <AppText
           role="heading"
-          variant="title"
-          numberOfLines={2}
+          variant={isCompact ? 'rowTitle' : 'title'}
+          numberOfLines={isCompact ? 1 : 2}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {getMediaTitle(media)}
         </AppText>
         <AppText
-          variant="callout"
+          variant={isCompact ? 'body' : 'callout'}
           color="secondaryText"
           numberOfLines={streamTitle ? 2 : 1}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
@@ -52,6 +63,7 @@ export function PlayerTitle({ media }: { media: Media }): ReactElement {
           {getMediaSubtitle(media, streamTitle)}
         </AppText>
       </View>
+      {children}
       {media.kind === 'track' ? (
         <FavouriteTrackButton trackId={media.track.id} />
       ) : (
@@ -63,5 +75,7 @@ export function PlayerTitle({ media }: { media: Media }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAPS.chip, marginTop: 18 },
+  compactRow: { marginTop: 6, marginBottom: GAPS.chip },
   text: { flex: 1, gap: 2 },
+  compactText: { gap: 0, marginLeft: 4 },
 });

@@ -15,6 +15,7 @@ import { TabScreen, TabScrollView } from '@/components/ui/tab-screen';
 import { useTheme } from '@/hooks/use-theme';
 import { GAPS, INSETS } from '@/styles/metrics';
 
+import { ReplayGainRow } from './replay-gain-row';
 import { ThemeRow } from './theme-row';
 import { CrossfadeRow, GaplessRow } from './transition-rows';
 
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactElement {
         <RowCard>
           <GaplessRow />
           <CrossfadeRow />
+          <ReplayGainRow />
           <EqualizerRow />
         </RowCard>
         <RowCard>

@@ -1,11 +1,12 @@
-import { NEW_TRACK_DEFAULTS, type AudioFormat, type Track } from '@/domain/track';
-import type { ApiLimits, CloudArtwork, CloudFile, CloudFileMetadata } from '@functions/api-types';
+import type { AudioFormat, Track } from '@/domain/track';
+import type { ApiLimits, CloudArtwork } from '@functions/api-types';
 
 export const CLOUD_LIMITS = {
   maxFileByteCount: 500_000_000,
   maxArtworkByteCount: 5_000_000,
   quotaByteCount: 20_000_000_000,
   maxTextLength: 1000,
+  maxSegmentTextLength: 200,
 } as const satisfies Partial<ApiLimits>;
 
 /** An imported or cloud track, whose content the app knows. */
@@ -30,57 +31,6 @@ export function getStorageLabel(track: Track): string {
   if (track.source === 'local') return 'On this phone';
   if (track.cloudKey === null) return 'Not in your cloud';
   return track.downloaded ? 'Downloaded' : 'Stream only';
-}
-
-function truncateText(text: string): string {
-  // The cut must not leave the first half of a surrogate pair.
-  return text.slice(0, CLOUD_LIMITS.maxTextLength).replace(/[\ud800-\udbff]$/, '');
-}
-
-export function createCloudMetadata(
-  track: FileTrack,
-  artwork: CloudArtwork | null,
-): CloudFileMetadata {
-  const { byteCount, contentHash, isCompilation, year, trackNumber, discNumber } = track;
-  const { format, durationMs, sampleRate, sampleCount, bitDepth, bitrateKbps } = track;
-  return {
-    byteCount,
-    contentHash,
-    fileName: truncateText(track.fileName),
-    tags: {
-      title: truncateText(track.title),
-      artist: truncateText(track.artist),
-      album: truncateText(track.album),
-      albumArtist: truncateText(track.albumArtist),
-      genre: truncateText(track.genre),
-      isCompilation,
-      year,
-      trackNumber,
-      discNumber,
-    },
-    properties: { format, durationMs, sampleRate, sampleCount, bitDepth, bitrateKbps },
-    artwork,
-  };
-}
-
-/** `uri` stays empty until the track is downloaded, and `artworkPath` until its cover is. */
-export function createCloudTrack(id: string, ownerId: string, file: CloudFile): Track {
-  return {
-    ...NEW_TRACK_DEFAULTS,
-    ...file.tags,
-    ...file.properties,
-    id,
-    source: 'cloud',
-    uri: '',
-    folder: '',
-    fileName: file.fileName,
-    byteCount: file.byteCount,
-    contentHash: file.contentHash,
-    artworkPath: null,
-    addedAt: file.uploadedAt,
-    cloudKey: file.key,
-    ownerId,
-  };
 }
 
 /** Equals the path that the importer gives the same image, so both share one file. */

@@ -1,12 +1,17 @@
 import { getCloudArtworkPath } from '@/domain/cloud/cloud-file';
 import type { TrackOrder } from '@/domain/library/sort-orders';
+import type { Track } from '@/domain/track';
 import type { SqlExecutor } from '@/services/database/database';
 import { insertRows, selectIds, selectJson } from '@/services/database/json-sql';
 import { TRACK_ORDERINGS } from '@/services/library/collection-sql';
 import { deleteTracks } from '@/services/library/library-writer';
 import { addOrphanCandidates } from '@/services/library/orphan-files';
-import { selectTrack, updateTrack } from '@/services/library/track-repository';
+import { selectTrack, selectTracksWhere } from '@/services/library/track-repository';
 import type { CloudArtwork, CloudFile } from '@functions/api-types';
+
+/** Matches the track whose id is ?1, and the other tracks of its disc image. */
+const SHARES_FILE = `(contentHash, source, ownerId) IS (
+  SELECT contentHash, source, ownerId FROM tracks WHERE id = ?1)`;
 
 export interface MissingArtwork {
   /** One of the files that have this cover. */
@@ -65,6 +70,10 @@ export async function deleteOwnerRows(
   return trackIds;
 }
 
+export function selectFileTracks(executor: SqlExecutor, track: Track): Promise<Track[]> {
+  return selectTracksWhere(executor, `${SHARES_FILE} ORDER BY segmentStartSample`, [track.id]);
+}
+
 /** Changes nothing if an import has made the track local in the meantime. */
 export function markDownloaded(
   executor: SqlExecutor,
@@ -72,9 +81,9 @@ export function markDownloaded(
   path: string,
 ): Promise<void> {
   return executor.executeStatement(
-    `UPDATE tracks SET uri = ?, downloaded = TRUE, availability = 'available'
-     WHERE id = ? AND source = 'cloud'`,
-    [path, trackId],
+    `UPDATE tracks SET uri = ?2, downloaded = TRUE, availability = 'available'
+     WHERE ${SHARES_FILE} AND source = 'cloud'`,
+    [trackId, path],
   );
 }
 
@@ -83,11 +92,10 @@ export async function unmarkDownloaded(transaction: SqlExecutor, trackId: string
   const track = await selectTrack(transaction, trackId);
   if (!track?.downloaded) return;
   await addOrphanCandidates(transaction, [track.uri]);
-  await updateTrack(transaction, trackId, {
-    uri: '',
-    downloaded: false,
-    availability: 'available',
-  });
+  await transaction.executeStatement(
+    `UPDATE tracks SET uri = '', downloaded = FALSE, availability = 'available' WHERE ${SHARES_FILE}`,
+    [trackId],
+  );
 }
 
 /** Returns the account's cloud tracks and uploaded local tracks. */

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { replayGainSchema } from '@/domain/playback/replay-gain';
 import { AUDIO_FORMATS } from '@/domain/track';
 
 // A hash becomes part of a file's path.
@@ -9,21 +10,30 @@ export const artworkSchema = fileContentSchema.extend({
   extension: z.enum(['jpg', 'png', 'webp', 'gif', 'bmp']),
 });
 
+const tagsSchema = z.object({
+  title: z.string(),
+  artist: z.string(),
+  album: z.string(),
+  albumArtist: z.string(),
+  isCompilation: z.boolean(),
+  genre: z.string(),
+  year: z.number().nullable(),
+  trackNumber: z.number().nullable(),
+  discNumber: z.number().nullable(),
+});
+
+const segmentSchema = z.object({
+  startSample: z.int(),
+  sampleCount: z.int(),
+  tags: tagsSchema,
+  replayGain: replayGainSchema,
+});
+
 const fileSchema = fileContentSchema.extend({
   key: z.string(),
   uploadedAt: z.number(),
   fileName: z.string(),
-  tags: z.object({
-    title: z.string(),
-    artist: z.string(),
-    album: z.string(),
-    albumArtist: z.string(),
-    isCompilation: z.boolean(),
-    genre: z.string(),
-    year: z.number().nullable(),
-    trackNumber: z.number().nullable(),
-    discNumber: z.number().nullable(),
-  }),
+  tags: tagsSchema,
   properties: z.object({
     format: z.enum(AUDIO_FORMATS),
     durationMs: z.number(),
@@ -32,6 +42,8 @@ const fileSchema = fileContentSchema.extend({
     bitDepth: z.number().nullable(),
     bitrateKbps: z.number().nullable(),
   }),
+  replayGain: replayGainSchema,
+  segments: z.array(segmentSchema),
   artwork: artworkSchema.nullable(),
 });
 

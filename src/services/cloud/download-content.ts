@@ -9,13 +9,14 @@ import type { AppServices } from '@/services/app-services';
 import { type FileStorage, readStoredFile } from '@/services/files/file-storage';
 import { hasFreeSpace } from '@/services/import/stage-track';
 import { createStagingPath, type LibraryStorage } from '@/services/library/library-storage';
+import { selectLocalTracksByHash } from '@/services/library/track-repository';
 import type { FileContent } from '@functions/api-types';
 
 import { assignArtwork, markDownloaded, type MissingArtwork } from './cloud-repository';
 import type { TransferOptions } from './file-transfer';
 import type { DownloadOptions } from './media-store';
 
-type DownloadServices = Pick<AppServices, 'fileStorage' | 'mediaStore'> & {
+type DownloadServices = Pick<AppServices, 'database' | 'fileStorage' | 'mediaStore'> & {
   libraryStorage: LibraryStorage;
 };
 
@@ -61,12 +62,18 @@ export async function downloadTrack(
   options: TransferOptions,
 ): Promise<void> {
   if (!isStreamOnly(track) || track.cloudKey === null) return;
-  const stagingPath = await stageDownload(services, track.cloudKey, track, {
-    ...options,
-    content: 'audio',
-  });
-  const path = getDownloadPath(track);
-  await services.libraryStorage.commitChange([{ stagingPath, path }], (transaction) =>
+  // A track that was deleted from an imported disc image shares the image with the remaining ones.
+  const [localTrack] = await selectLocalTracksByHash(services.database, track.contentHash);
+  const path = localTrack?.uri ?? getDownloadPath(track);
+  const stagedFiles = [];
+  if (!(await services.fileStorage.hasFile(path))) {
+    const stagingPath = await stageDownload(services, track.cloudKey, track, {
+      ...options,
+      content: 'audio',
+    });
+    stagedFiles.push({ stagingPath, path });
+  }
+  await services.libraryStorage.commitChange(stagedFiles, (transaction) =>
     markDownloaded(transaction, track.id, path),
   );
 }

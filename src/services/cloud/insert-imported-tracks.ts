@@ -1,28 +1,35 @@
+import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
 
+import { isImageTrack } from '@/domain/playback/segment';
 import type { Track } from '@/domain/track';
 import type { SqlExecutor } from '@/services/database/database';
 import { JSON_VALUES } from '@/services/database/json-sql';
-import { deleteTracks, insertTracks } from '@/services/library/library-writer';
+import { insertTracks } from '@/services/library/library-writer';
+import { replaceTracks } from '@/services/library/replace-tracks';
 import { selectTracksWhere } from '@/services/library/track-repository';
 
 import { linkCloudTracks } from './link-cloud-tracks';
 
-const REPLACED_ID_PREFIX = 'replaced/';
 const INHERITED_FIELDS = ['id', 'favourite', 'playCount', 'lastPlayedAt'] as const;
+const STORAGE_FIELDS = [
+  ...(['source', 'uri', 'folder', 'fileName', 'artworkPath', 'addedAt'] as const),
+  ...(['cloudKey', 'ownerId', 'downloaded', 'availability'] as const),
+];
 
-/** Deletes tracks but not the rows that refer to them. The transaction must reuse their ids. */
-async function releaseTrackIds(transaction: SqlExecutor, trackIds: string[]): Promise<void> {
-  await transaction.executeScript('PRAGMA defer_foreign_keys = ON');
-  // Under its own id, a track's deletion would cascade to its playlist and queue items.
-  await transaction.executeStatement(`UPDATE tracks SET id = ? || id WHERE id IN ${JSON_VALUES}`, [
-    REPLACED_ID_PREFIX,
-    JSON.stringify(trackIds),
-  ]);
-  await deleteTracks(
-    transaction,
-    trackIds.map((trackId) => REPLACED_ID_PREFIX + trackId),
+/** Returns what to store for `track`. `cloudTracks` have its content, the preferred account's last. */
+function mergeCloudTracks(track: Track, cloudTracks: Track[] = []): Track[] {
+  const accountTracks = cloudTracks.filter(
+    ({ ownerId }) => ownerId === cloudTracks.at(-1)?.ownerId,
   );
+  // An image stays split as it is in the cloud, whether or not its sheet follows.
+  if (!isImageTrack(track) && accountTracks.some(isImageTrack)) {
+    return accountTracks.map((cloudTrack) => ({ ...cloudTrack, ...pick(track, STORAGE_FIELDS) }));
+  }
+  const replacedTrack = accountTracks.find(
+    ({ segmentStartSample }) => segmentStartSample === track.segmentStartSample,
+  );
+  return [{ ...track, ...pick(replacedTrack, INHERITED_FIELDS) }];
 }
 
 /**
@@ -33,7 +40,6 @@ export async function insertImportedTracks(
   transaction: SqlExecutor,
   tracks: readonly Track[],
 ): Promise<void> {
-  // If several accounts have the content, the map keeps the last row: the signed-in account's.
   const cloudTracks = await selectTracksWhere(
     transaction,
     `source = 'cloud' AND contentHash IN ${JSON_VALUES}
@@ -42,17 +48,10 @@ export async function insertImportedTracks(
   );
   if (cloudTracks.length === 0) return insertTracks(transaction, tracks);
 
-  const replacedTracks = new Map(cloudTracks.map((track) => [track.contentHash, track]));
-  await releaseTrackIds(
+  const cloudTracksByHash = groupBy(cloudTracks, 'contentHash');
+  await replaceTracks(
     transaction,
-    [...replacedTracks.values()].map(({ id }) => id),
-  );
-  await insertTracks(
-    transaction,
-    tracks.map((track) => ({
-      ...track,
-      ...pick(replacedTracks.get(track.contentHash), INHERITED_FIELDS),
-    })),
+    tracks.flatMap((track) => mergeCloudTracks(track, cloudTracksByHash[track.contentHash ?? ''])),
   );
   await linkCloudTracks(transaction);
 }

@@ -1,5 +1,6 @@
 import { CloudError, getCloudFailureMessage } from '@/domain/cloud/cloud-error';
 import { PlaybackError } from '@/domain/playback/playback-error';
+import { getFileDurationMs } from '@/domain/playback/segment';
 import type { Track } from '@/domain/track';
 import type { AppServices } from '@/services/app-services';
 import type { AudioSource, SourceRequest } from '@/services/audio/audio-source';
@@ -32,12 +33,13 @@ async function writeStream(
     throw new CloudError('noSpace', `No free space for byteCount ${track.byteCount}`);
   }
   const url = await mediaStore.getStreamUrl(track.cloudKey, signal);
+  const file = { byteCount: track.byteCount, durationMs: getFileDurationMs(track) };
   let writtenByteCount = 0;
   await fileTransfer.streamFile(url, path, {
     signal,
     onProgress(byteCount, uri) {
       writtenByteCount = byteCount;
-      onProgress({ endSec: estimateEndSec(track, byteCount), uri });
+      onProgress({ endSec: estimateEndSec(file, byteCount), uri });
     },
   });
   if (writtenByteCount !== track.byteCount) {
@@ -65,7 +67,7 @@ export async function openCloudStream(
     {
       kind: 'download',
       format: track.format,
-      cacheKey: track.id,
+      cacheKey: track.cloudKey ?? track.id,
       writeFile: (task) =>
         writeStream(context, track, task).catch((error: unknown) => {
           throw convertStreamError(error);

@@ -1,8 +1,11 @@
 import { CloudError } from '@/domain/cloud/cloud-error';
-import { CLOUD_LIMITS, createCloudMetadata, type FileTrack } from '@/domain/cloud/cloud-file';
+import { CLOUD_LIMITS, type FileTrack } from '@/domain/cloud/cloud-file';
+import { createCloudMetadata } from '@/domain/cloud/cloud-metadata';
+import type { AppServices } from '@/services/app-services';
 import { type FileStorage, readStoredFile } from '@/services/files/file-storage';
 import type { CloudArtwork } from '@functions/api-types';
 
+import { selectFileTracks } from './cloud-repository';
 import { artworkSchema } from './cloud-schemas';
 import type { UploadFile } from './media-store';
 
@@ -20,7 +23,7 @@ async function describeArtwork(
 }
 
 export async function prepareUpload(
-  fileStorage: FileStorage,
+  { database, fileStorage }: Pick<AppServices, 'database' | 'fileStorage'>,
   track: FileTrack,
 ): Promise<UploadFile> {
   if (track.byteCount > CLOUD_LIMITS.maxFileByteCount) {
@@ -33,6 +36,6 @@ export async function prepareUpload(
   return {
     path: track.uri,
     artworkPath: artwork && track.artworkPath,
-    metadata: createCloudMetadata(track, artwork),
+    metadata: createCloudMetadata(track, await selectFileTracks(database, track), artwork),
   };
 }

@@ -4,19 +4,25 @@ import { type IAudioMetadata, parseFromTokenizer } from 'music-metadata';
 
 import { ImportError } from '@/domain/import/import-error';
 import type { RawTags } from '@/domain/import/interpret-tags';
-import type { AudioFormat, AudioProperties } from '@/domain/track';
+import { interpretReplayGain } from '@/domain/import/replay-gain-tags';
+import type { Lyrics } from '@/domain/lyrics/lyrics';
+import type { AudioFormat, AudioProperties, ReplayGain } from '@/domain/track';
 import type { RandomAccessFile } from '@/services/files/file-storage';
 
 import { readApeSections } from './ape-sections';
 import { type DetectedFormat, detectFormat } from './detect-format';
+import { extractLyrics } from './extract-lyrics';
 import { extractTags } from './extract-tags';
 import { FileTokenizer } from './file-tokenizer';
 import { createBufferedFile, sliceFile, truncateFile } from './file-views';
+import { findTagText, listNativeTags } from './native-tags';
 import { readLength } from './read-length';
 
 export interface FileMetadata {
   rawTags: RawTags;
   properties: AudioProperties;
+  replayGain: ReplayGain;
+  lyrics: Lyrics | null;
   artwork: Uint8Array | null;
 }
 
@@ -64,8 +70,11 @@ export async function readMetadata(sourceFile: RandomAccessFile): Promise<FileMe
   const stream = tagSets[0].format;
   if (format === 'm4a' && !stream.hasAudio && stream.hasVideo) throw new ImportError('notAudio');
   const isLossless = stream.lossless || format === 'wav';
+  const nativeTags = listNativeTags(tagSets);
   return {
     rawTags: defaults({}, ...tagSets.map(extractTags)),
+    replayGain: interpretReplayGain((name) => findTagText(nativeTags, name)),
+    lyrics: extractLyrics(nativeTags),
     artwork: findCover(tagSets),
     properties: {
       format,

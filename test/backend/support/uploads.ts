@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { NO_REPLAY_GAIN } from '@/domain/track';
 import type { CloudFileMetadata } from '@functions/api-types';
 import { describeContent, putBytes } from '@test/support/object-content';
 
@@ -38,6 +39,8 @@ export function createMetadata(overrides: Partial<CloudFileMetadata> = {}): Clou
       bitDepth: 16,
       bitrateKbps: 700,
     },
+    replayGain: NO_REPLAY_GAIN,
+    segments: [],
     artwork: null,
     ...overrides,
   };

@@ -1,4 +1,4 @@
-import { createCloudMetadata } from '@/domain/cloud/cloud-file';
+import { createCloudMetadata } from '@/domain/cloud/cloud-metadata';
 import { describeJob } from '@/domain/cloud/transfer-job';
 import { selectCloudTrackIds } from '@/services/cloud/cloud-repository';
 import { createTrack } from '@test/support/create-track';
@@ -17,7 +17,7 @@ test.each([
 test('a tag over 1,000 characters is cut between characters', () => {
   const track = createTrack({ id: 'A', title: `${'a'.repeat(999)}🎵` });
 
-  expect(createCloudMetadata(track, null).tags.title).toBe('a'.repeat(999));
+  expect(createCloudMetadata(track, [track], null).tags.title).toBe('a'.repeat(999));
 });
 
 test('an album of local and cloud tracks is listed in track order', async () => {
