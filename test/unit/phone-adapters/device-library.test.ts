@@ -1,7 +1,7 @@
 import { getPermissionsAsync, Query } from 'expo-media-library';
 
+import { nativeDeviceLibrary as iosLibrary } from '@/services/device-library/native-device-library';
 import { nativeDeviceLibrary as androidLibrary } from '@/services/device-library/native-device-library.android';
-import { nativeDeviceLibrary as iosLibrary } from '@/services/device-library/native-device-library.ios';
 import { musicLibraryModule } from '@modules/device-audio/music-library';
 
 jest.mock('react-native', () => ({}));
