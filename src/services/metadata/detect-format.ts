@@ -42,9 +42,11 @@ export async function detectFormat(file: RandomAccessFile): Promise<DetectedForm
   const apePosition = await findApeStream(file, audioOffset);
   if (apePosition !== null) return { format: 'ape', audioOffset: apePosition };
 
-  const fileType = await fileTypeFromBuffer(
-    await file.readBytes(audioOffset, SIGNATURE_BYTE_COUNT),
-  );
+  const signature = await file.readBytes(audioOffset, SIGNATURE_BYTE_COUNT);
+  const fileType = await fileTypeFromBuffer(signature).catch((cause: unknown) => {
+    // file-type looks inside an archive with DecompressionStream, which Hermes lacks.
+    throw new ImportError('notAudio', { cause });
+  });
   const format = fileType && FORMATS_BY_DETECTED_EXTENSION[fileType.ext];
   if (format) return { format, audioOffset };
 
