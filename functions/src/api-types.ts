@@ -10,7 +10,7 @@ export interface ApiFunctions {
   listCloud: { request: ListCloudRequest; response: ListCloudResponse };
   getDownloadUrl: { request: FileKeyRequest; response: GetDownloadUrlResponse };
   /** Also cancels an upload that is not complete. */
-  deleteCloudFile: { request: FileKeyRequest; response: DeleteCloudFileResponse };
+  deleteCloudFile: { request: DeleteCloudFileRequest; response: DeleteCloudFileResponse };
   /** Deletes the user with their files and favourites. Needs a sign-in within five minutes. */
   deleteAccount: { request: EmptyObject; response: EmptyObject };
 }
@@ -183,6 +183,11 @@ export interface GetDownloadUrlResponse {
   url: string;
   artworkUrl: string | null;
   expiresAt: number;
+}
+
+export interface DeleteCloudFileRequest extends FileKeyRequest {
+  /** Keeps a stored file. Two phones that upload the same content share one key. */
+  onlyIfIncomplete?: boolean;
 }
 
 export interface DeleteCloudFileResponse {

@@ -9,7 +9,12 @@ import { handleCreateUpload } from './files/create-upload';
 import { handleDeleteCloudFile } from './files/delete-cloud-file';
 import { handleGetDownloadUrl } from './files/get-download-url';
 import { handleListCloud } from './files/list-cloud';
-import { fileKeySchema, fileMetadataSchema, listCloudSchema } from './files/request-schemas';
+import {
+  deleteCloudFileSchema,
+  fileKeySchema,
+  fileMetadataSchema,
+  listCloudSchema,
+} from './files/request-schemas';
 import { receiptSchema } from './purchases/receipt';
 import { handleVerifyPurchase } from './purchases/verify-purchase';
 import { SECRETS } from './settings';
@@ -34,7 +39,7 @@ export const getDownloadUrl = defineApiFunction<'getDownloadUrl'>(
   handleGetDownloadUrl,
 );
 export const deleteCloudFile = defineApiFunction<'deleteCloudFile'>(
-  fileKeySchema,
+  deleteCloudFileSchema,
   handleDeleteCloudFile,
 );
 export const deleteAccount = defineApiFunction<'deleteAccount'>(z.object({}), handleDeleteAccount);

@@ -155,3 +155,23 @@ describe.each(Object.entries(IMPLEMENTATIONS))('the %s media store', (_name, cre
     await expect(otherStore.getStreamUrl(key)).rejects.toMatchObject({ reason: 'notFound' });
   });
 });
+
+test('a cancelled upload keeps the same file that another phone has completed', async () => {
+  const { idToken, claims } = await createUser({ isPremium: true });
+  const authService = { getToken: async () => ({ idToken, claims }) };
+  const otherPhone = IMPLEMENTATIONS.HTTP(authService);
+  const file = await createUploadFile();
+  const controller = new AbortController();
+  const slowTransfer = {
+    async uploadFile() {
+      await otherPhone.upload('track', file, () => {});
+      controller.abort();
+      throw new Error('The upload was aborted');
+    },
+  };
+  const phone = createHttpMediaStore({ authService, backendClient }, slowTransfer);
+
+  await Promise.allSettled([phone.upload('track', file, () => {}, controller.signal)]);
+
+  expect((await otherPhone.list()).files).toHaveLength(1);
+});

@@ -1,4 +1,4 @@
-import type { DeleteCloudFileResponse, FileKeyRequest } from '@functions/api-types';
+import type { DeleteCloudFileRequest, DeleteCloudFileResponse } from '@functions/api-types';
 import type { Caller } from '@functions/http/authenticate-caller';
 import type { ServerContext } from '@functions/server-context';
 
@@ -15,12 +15,15 @@ import { readCloudUsage } from './usage';
 export async function handleDeleteCloudFile(
   context: ServerContext,
   caller: Caller,
-  { key }: FileKeyRequest,
+  { key, onlyIfIncomplete }: DeleteCloudFileRequest,
 ): Promise<DeleteCloudFileResponse> {
   const { firestore, objectStorage, getTime } = context;
   const document = getFileCollection(firestore, caller.userId).doc(key);
   const record = (await document.get()).data();
   if (!record || record.state === 'deleted') throw createNotFoundError(key);
+  if (onlyIfIncomplete && record.state === 'stored') {
+    return { usage: await readCloudUsage(firestore, caller) };
+  }
 
   // The objects are deleted first: once the record changes, a new upload may reuse their keys.
   await deleteObjects(objectStorage, getObjectKeys(record.upload));

@@ -61,6 +61,10 @@ export const fileKeySchema = z.object({
   key: z.string().regex(/^[A-Za-z0-9]{1,64}$/, 'expected a key from createUpload or listCloud'),
 });
 
+export const deleteCloudFileSchema = fileKeySchema.extend({
+  onlyIfIncomplete: z.boolean().optional(),
+});
+
 export const listCloudSchema = z.object({
   cursor: z
     .string()

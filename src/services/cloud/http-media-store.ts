@@ -30,7 +30,8 @@ export function createHttpMediaStore(
     } catch (error) {
       // If this request fails too, the reservation expires on the server.
       if (signal?.aborted) {
-        await Promise.allSettled([callCloudApi(services, 'deleteCloudFile', { key })]);
+        const request = { key, onlyIfIncomplete: true };
+        await Promise.allSettled([callCloudApi(services, 'deleteCloudFile', request)]);
       }
       throw error;
     }
