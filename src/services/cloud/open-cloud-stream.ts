@@ -4,15 +4,17 @@ import { getFileDurationMs } from '@/domain/playback/segment';
 import type { Track } from '@/domain/track';
 import type { AppServices } from '@/services/app-services';
 import type { AudioSource, SourceRequest } from '@/services/audio/audio-source';
+import { REQUEST_TIMEOUT_MS } from '@/services/backend/backend-client';
 import { hasFreeSpace } from '@/services/import/stage-track';
 import { estimateEndSec, type WriteTask } from '@/services/playback/file-producer';
 import {
   type GrowingFileContext,
   openGrowingFileSource,
 } from '@/services/playback/growing-file-source';
+import { scheduleTimeout } from '@/services/scheduler/scheduler';
 
 type StreamContext = GrowingFileContext &
-  Pick<AppServices, 'cacheStorage' | 'fileTransfer' | 'mediaStore'>;
+  Pick<AppServices, 'cacheStorage' | 'fileTransfer' | 'mediaStore' | 'scheduler'>;
 
 /** No transfer failure may mark the track, as `decode` and `missing` would. */
 function convertStreamError(error: unknown): PlaybackError {
@@ -23,16 +25,31 @@ function convertStreamError(error: unknown): PlaybackError {
   });
 }
 
+/** The request's own timeout is a JavaScript timer, which Android suspends with the screen off. */
+function requestStreamUrl(
+  { mediaStore, scheduler }: StreamContext,
+  key: string,
+  signal: AbortSignal,
+): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const cancelTimeout = scheduleTimeout(scheduler, REQUEST_TIMEOUT_MS, () =>
+      reject(new CloudError('timeout', `getStreamUrl exceeded ${REQUEST_TIMEOUT_MS} ms`)),
+    );
+    mediaStore.getStreamUrl(key, signal).finally(cancelTimeout).then(resolve, reject);
+  });
+}
+
 async function writeStream(
-  { cacheStorage, fileTransfer, mediaStore }: StreamContext,
+  context: StreamContext,
   track: Track,
   { path, signal, onProgress }: WriteTask,
 ): Promise<void> {
+  const { cacheStorage, fileTransfer } = context;
   if (track.cloudKey === null) throw new CloudError('notFound', 'track.cloudKey is null');
   if (!(await hasFreeSpace(cacheStorage, track.byteCount))) {
     throw new CloudError('noSpace', `No free space for byteCount ${track.byteCount}`);
   }
-  const url = await mediaStore.getStreamUrl(track.cloudKey, signal);
+  const url = await requestStreamUrl(context, track.cloudKey, signal);
   const file = { byteCount: track.byteCount, durationMs: getFileDurationMs(track) };
   let writtenByteCount = 0;
   await fileTransfer.streamFile(url, path, {

@@ -10,7 +10,7 @@ import {
 import { startHttpServer } from '@test/support/http-server';
 import { listStoredPaths } from '@test/support/import';
 import { seedTracks } from '@test/support/library';
-import { getAudibleTitles } from '@test/support/playback';
+import { advanceTime, getAudibleTitles } from '@test/support/playback';
 
 test('a cloud track streams', async () => {
   const app = await launchWithCloudTracks(['A']);
@@ -38,6 +38,16 @@ test('a failed stream does not mark the track as unplayable', async () => {
 
   expect(app.playerStore.getState().failure?.reason).toBe('network');
   expect((await findTrack(app, 'A')).availability).toBe('available');
+});
+
+test('a stream whose URL never arrives fails after 15 seconds, without a JavaScript timer', async () => {
+  const app = await launchWithCloudTracks(['A']);
+  app.services.mediaStore.getStreamUrl = () => new Promise(() => {});
+
+  await playVisibleTracks(app, 'A');
+  await advanceTime(app, 15_000);
+
+  expect(app.playerStore.getState().failure?.message).toBe('The server took too long to answer.');
 });
 
 describe('clearing the cache', () => {
