@@ -1,3 +1,4 @@
+import { PREMIUM_USER, signOut } from '@test/support/account';
 import {
   downloadTrack,
   findTrack,
@@ -5,6 +6,7 @@ import {
   listCloudTitles,
 } from '@test/support/cloud';
 import { listStoredPaths } from '@test/support/import';
+import { advanceTime } from '@test/support/playback';
 
 const DIRECTORIES = ['downloads', 'staging'];
 
@@ -53,4 +55,26 @@ test('removing a download keeps the cloud file', async () => {
   expect(await findTrack(app, 'A')).toMatchObject({ id, downloaded: false });
   expect(await listStoredPaths(app, DIRECTORIES)).toEqual([]);
   expect(await listCloudTitles(app)).toEqual(['A']);
+});
+
+test.each([
+  ['signing out', signOut],
+  [
+    'deleting the account',
+    (app) => app.accountStore.getState().deleteAccount(PREMIUM_USER.password),
+  ],
+  [
+    'deleting the cloud file',
+    (app, { cloudKey }) => app.cloudStore.getState().deleteFile(cloudKey),
+  ],
+])('%s during a download leaves no file', async (_description, interruptDownload) => {
+  const app = await launchWithCloudTracks(['A']);
+  app.services.mediaStore.setMode('slow');
+  const track = await downloadTrack(app, 'A');
+  await advanceTime(app, 3000);
+
+  await interruptDownload(app, track);
+  await advanceTime(app, 10_000);
+
+  expect(await listStoredPaths(app, DIRECTORIES)).toEqual([]);
 });
