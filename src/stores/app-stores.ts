@@ -1,6 +1,10 @@
-import type { AccountStores } from './account/account-stores';
+import type { AccountStore } from './account/account-store';
+import type { FavouriteSyncStore } from './account/favourite-sync-store';
 import type { AlarmStore } from './alarm/alarm-store';
 import type { BackupStore } from './backup/backup-store';
+import type { CloudQueries } from './cloud/cloud-queries';
+import type { CloudStore } from './cloud/cloud-store';
+import type { TransferStore } from './cloud/transfer-state';
 import type { DeviceLibraryStore } from './device-library/device-library-store';
 import type { EqualizerStore } from './equalizer/equalizer-store';
 import type { ImportStore } from './import/import-store';
@@ -13,6 +17,7 @@ import type { PlayerStore } from './player/player-store';
 import type { PlaylistQueries } from './playlists/playlist-queries';
 import type { PlaylistStore } from './playlists/playlist-store';
 import type { EntitlementStore } from './premium/entitlement-store';
+import type { PremiumStore } from './premium/premium-store';
 import type { StationSearchStore } from './radio/station-search-store';
 import type { StationStore } from './radio/station-store';
 import type { SettingsStore } from './settings/settings-store';
@@ -20,12 +25,17 @@ import type { SleepStore } from './sleep/sleep-store';
 import type { StoreContext } from './store-context';
 import type { ToastStore } from './toast/toast-store';
 
-export interface AppStores extends AccountStores {
+export interface AppStores {
+  accountStore: AccountStore;
   alarmStore: AlarmStore;
   backupStore: BackupStore;
+  cloudQueries: CloudQueries;
+  cloudStore: CloudStore;
   deviceLibraryStore: DeviceLibraryStore;
+  downloadStore: TransferStore;
   entitlementStore: EntitlementStore;
   equalizerStore: EqualizerStore;
+  favouriteSyncStore: FavouriteSyncStore;
   importStore: ImportStore;
   libraryQueries: LibraryQueries;
   libraryStore: LibraryStore;
@@ -35,11 +45,13 @@ export interface AppStores extends AccountStores {
   playlistQueries: PlaylistQueries;
   playlistStore: PlaylistStore;
   positionStore: PositionStore;
+  premiumStore: PremiumStore;
   settingsStore: SettingsStore;
   sleepStore: SleepStore;
   stationSearchStore: StationSearchStore;
   stationStore: StationStore;
   toastStore: ToastStore;
+  uploadStore: TransferStore;
 }
 
 /** The running app. It exists outside React, and works with no screen mounted. */
