@@ -85,6 +85,20 @@ test('continues from the position of a seek', async (context) => {
   assertCloseTo(app.positionStore.getState().positionMs, 40_900, 500);
 });
 
+test('advances after a seek to the end of an Ogg file', async (context) => {
+  const app = await launchNativeApp(context);
+  // In whole milliseconds, this duration is beyond the last sample.
+  await playPaths(app, [
+    createToneFile('1.ogg', { durationSec: 7.3456 }),
+    createToneFile('2.flac'),
+  ]);
+
+  app.playerStore.getState().seekTo(7346);
+  await waitForRenderedSeconds(2);
+
+  assert.equal(app.playerStore.getState().currentIndex, 1);
+});
+
 test('suspends the audio context while paused', async (context) => {
   const app = await launchNativeApp(context);
   await playPaths(app, [createToneFile('tone.flac')]);
