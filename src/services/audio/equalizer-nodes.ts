@@ -15,7 +15,7 @@ import {
 import { type EqGains, getFilterGainDb } from '@/domain/equalizer/gains';
 
 import type { AudioOutput } from './audio-output';
-import { rampToValue } from './fades';
+import { scheduleGainRamp } from './gain-ramp';
 
 const RAMP_DURATION_SEC = 0.15;
 // A low band rings on after its boost is removed, so attenuation is removed more slowly.
@@ -101,11 +101,11 @@ export function rampEqualizerGains(
   gains: EqGains,
 ): void {
   for (const [parameter, value] of listFilterTargets(nodes, gains)) {
-    rampToValue(context, parameter, value, RAMP_DURATION_SEC);
+    scheduleGainRamp(context, parameter, { endGain: value, durationSec: RAMP_DURATION_SEC });
   }
   // An exponential ramp is linear in dB. A linear one would lag behind a rising boost, and clip.
   for (const [parameter, value] of listAttenuationTargets(nodes, gains, context.sampleRate)) {
     const durationSec = value > parameter.value ? RELEASE_DURATION_SEC : RAMP_DURATION_SEC;
-    rampToValue(context, parameter, value, durationSec, 'exponential');
+    scheduleGainRamp(context, parameter, { endGain: value, durationSec, shape: 'exponential' });
   }
 }

@@ -1,4 +1,4 @@
-import type { AudioParam, BaseAudioContext } from 'react-native-audio-api';
+import type { AudioParam } from 'react-native-audio-api';
 
 // A running setValueCurveAtTime cannot be cancelled, so the curve is built from linear ramps.
 const FADE_SEGMENT_COUNT = 16;
@@ -21,21 +21,4 @@ export function scheduleEqualPowerFade(gain: AudioParam, fade: Fade): void {
       startTime + progress * (endTime - startTime),
     );
   }
-}
-
-/** Replaces the parameter's automation with a ramp from its present value. */
-export function rampToValue(
-  context: BaseAudioContext,
-  parameter: AudioParam,
-  value: number,
-  durationSec: number,
-  shape: 'linear' | 'exponential' = 'linear',
-): void {
-  const { currentTime } = context;
-  const startValue = parameter.value;
-  // cancelScheduledValues would jump back to where a running ramp started.
-  parameter.cancelAndHoldAtTime(currentTime);
-  parameter.setValueAtTime(startValue, currentTime);
-  if (shape === 'linear') parameter.linearRampToValueAtTime(value, currentTime + durationSec);
-  else parameter.exponentialRampToValueAtTime(value, currentTime + durationSec);
 }

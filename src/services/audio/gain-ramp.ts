@@ -1,41 +1,37 @@
-import type { BaseAudioContext, GainNode } from 'react-native-audio-api';
+import type { AudioParam, BaseAudioContext } from 'react-native-audio-api';
 
 /** A source that was just paused or closed still renders a few frames. */
 const RESTORE_DELAY_SEC = 0.05;
 const RESTORE_DURATION_SEC = 0.2;
 
 interface GainRamp {
-  startGain: number;
+  /** Defaults to `gain.value`, which the native graph does not update while a node has no input. */
+  startGain?: number;
   endGain: number;
   durationSec: number;
   delaySec?: number;
+  shape?: 'linear' | 'exponential';
 }
 
-/**
- * Replaces the node's automation with a linear ramp. The ramp states its start, because the native
- * `gain.value` is not updated while the node has no input.
- */
+/** Replaces the automation of `gain` with one ramp. */
 export function scheduleGainRamp(
   { currentTime }: BaseAudioContext,
-  { gain }: GainNode,
-  { startGain, endGain, durationSec, delaySec = 0 }: GainRamp,
+  gain: AudioParam,
+  { startGain = gain.value, endGain, durationSec, delaySec = 0, shape = 'linear' }: GainRamp,
 ): void {
+  const startTime = currentTime + delaySec;
+  // cancelScheduledValues would jump back to where a running ramp started.
   gain.cancelAndHoldAtTime(currentTime);
-  gain.setValueAtTime(startGain, currentTime + delaySec);
-  gain.linearRampToValueAtTime(endGain, currentTime + delaySec + durationSec);
+  gain.setValueAtTime(startGain, startTime);
+  if (shape === 'linear') gain.linearRampToValueAtTime(endGain, startTime + durationSec);
+  else gain.exponentialRampToValueAtTime(endGain, startTime + durationSec);
 }
 
-/** Returns the node to full volume without a click. */
+/** Returns `gain` to full volume without a click. */
 export function restoreGain(
   context: BaseAudioContext,
-  node: GainNode,
+  gain: AudioParam,
   durationSec = RESTORE_DURATION_SEC,
 ): void {
-  const startGain = node.gain.value;
-  scheduleGainRamp(context, node, {
-    startGain,
-    endGain: 1,
-    durationSec,
-    delaySec: RESTORE_DELAY_SEC,
-  });
+  scheduleGainRamp(context, gain, { endGain: 1, durationSec, delaySec: RESTORE_DELAY_SEC });
 }

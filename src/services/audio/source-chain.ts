@@ -2,7 +2,8 @@ import { PlaybackError } from '@/domain/playback/playback-error';
 
 import { type AudioGraph, connectInSeries } from './audio-graph';
 import type { SourceEvent } from './audio-source';
-import { rampToValue, scheduleEqualPowerFade } from './fades';
+import { scheduleEqualPowerFade } from './fades';
+import { scheduleGainRamp } from './gain-ramp';
 import type { Playable } from './playable';
 import { createSourceClock } from './source-clock';
 
@@ -125,7 +126,10 @@ export async function openSourceChain(
     updateGain() {
       if (playable.getGain() === appliedGain) return;
       appliedGain = playable.getGain();
-      rampToValue(context, trackGain.gain, appliedGain, GAIN_RAMP_SEC);
+      scheduleGainRamp(context, trackGain.gain, {
+        endGain: appliedGain,
+        durationSec: GAIN_RAMP_SEC,
+      });
     },
     close() {
       source.close();

@@ -44,7 +44,7 @@ export function createAlarmRinger(
     hasRampStarted = true;
     const { volumePercent, rampSec } = getState();
     const ramp = { startGain: 0, endGain: volumePercent / 100, durationSec: rampSec };
-    scheduleGainRamp(audioContext, alarmGain, ramp);
+    scheduleGainRamp(audioContext, alarmGain.gain, ramp);
   }
 
   function handleAudio(): void {
@@ -88,7 +88,7 @@ export function createAlarmRinger(
     endAttempt?.();
     endAttempt = null;
     setState({ ringing: null });
-    restoreGain(audioContext, alarmGain, gainRestoreSec);
+    restoreGain(audioContext, alarmGain.gain, gainRestoreSec);
   }
 
   return {
@@ -98,7 +98,7 @@ export function createAlarmRinger(
       setState({ ringing: { startedAt, sound: 'source', hasAudio: false } });
       sleepStore.getState().cancelTimer();
       hasRampStarted = false;
-      scheduleGainRamp(audioContext, alarmGain, { startGain: 0, endGain: 0, durationSec: 0 });
+      scheduleGainRamp(audioContext, alarmGain.gain, { startGain: 0, endGain: 0, durationSec: 0 });
       playSource();
     },
     stopRinging() {

@@ -25,13 +25,13 @@ export function startSleepCountdown(
     isFading = fadeOut && remainingMs <= SLEEP_FADE_MS && isPlaybackActive(playerStore.getState());
     if (isFading) {
       const startGain = remainingMs / SLEEP_FADE_MS;
-      scheduleGainRamp(context, sleepGain, {
+      scheduleGainRamp(context, sleepGain.gain, {
         startGain,
         endGain: 0,
         durationSec: remainingMs / 1000,
       });
     } else if (wasFading) {
-      restoreGain(context, sleepGain);
+      restoreGain(context, sleepGain.gain);
     }
   }
 
