@@ -18,7 +18,7 @@ import { createLibraryStorage } from '@/services/library/library-storage';
 import { selectTracks, selectTracksWhere } from '@/services/library/track-repository';
 import { consoleLogger } from '@/services/logging/logger';
 import { selectLyrics } from '@/services/lyrics/lyrics-repository';
-import { timerScheduler } from '@/services/scheduler/timer-scheduler';
+import { timerScheduler } from '@dev/timer-scheduler';
 
 import { listPickedFiles } from './list-picked-files';
 import { createNodeFileStorage } from './node-file-storage';

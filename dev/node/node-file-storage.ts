@@ -7,7 +7,7 @@ import type { FileStorage, RandomAccessFile } from '@/services/files/file-storag
 
 const HASH_BLOCK_BYTE_COUNT = 1_048_576;
 
-export function openNodeFile(absolutePath: string): RandomAccessFile {
+function openNodeFile(absolutePath: string): RandomAccessFile {
   const descriptor = fs.openSync(absolutePath, 'r');
   const byteCount = fs.fstatSync(descriptor).size;
   return {

@@ -1,4 +1,5 @@
 // The contract between the app and the functions. Times are milliseconds since the Unix epoch.
+import type { Artwork } from '@/domain/artwork';
 import type { Station } from '@/domain/station';
 import type { AudioFormat, AudioProperties, ReplayGain, TrackTags } from '@/domain/track';
 
@@ -97,9 +98,7 @@ export interface FileContent {
   contentHash: string;
 }
 
-export interface CloudArtwork extends FileContent {
-  extension: 'jpg' | 'png' | 'webp' | 'gif' | 'bmp';
-}
+export type CloudArtwork = Artwork & FileContent;
 
 /** One track of a disc image. */
 export interface CloudSegment {

@@ -1,5 +1,6 @@
 import noop from 'lodash/noop';
 
+import { MINUTE_MS } from '@/domain/clock/durations';
 import { refreshStationSource } from '@/domain/source-reference';
 import type { Station } from '@/domain/station';
 import type { CancelDeadline } from '@/services/scheduler/scheduler';
@@ -7,7 +8,7 @@ import type { AppStores } from '@/stores/app-stores';
 import { isAlarmQueue, type PlayerState } from '@/stores/player/player-state';
 import type { StoreContext } from '@/stores/store-context';
 
-const RESUME_WINDOW_MS = 5 * 60_000;
+const RESUME_WINDOW_MS = 5 * MINUTE_MS;
 
 function getCurrentStation({ currentMedia }: PlayerState): Station | null {
   return currentMedia?.kind === 'station' ? currentMedia.station : null;

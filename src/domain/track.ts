@@ -94,7 +94,7 @@ export function pickReplayGain(track: Track): ReplayGain {
   return { trackGainDb, trackPeak, albumGainDb, albumPeak };
 }
 
-export const UNKNOWN_ARTIST = 'Unknown artist';
+const UNKNOWN_ARTIST = 'Unknown artist';
 
 export function getArtistLabel(track: Pick<Track, 'artist'>): string {
   return track.artist || UNKNOWN_ARTIST;

@@ -1,5 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '@/domain/clock/durations';
 import { runCleanup } from '@functions/cleanup';
-import { HOUR_MS, MINUTE_MS } from '@functions/durations';
 import { handleCreateUpload } from '@functions/files/create-upload';
 import { handleDeleteCloudFile } from '@functions/files/delete-cloud-file';
 

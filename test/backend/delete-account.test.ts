@@ -1,6 +1,6 @@
+import { HOUR_MS, MINUTE_MS } from '@/domain/clock/durations';
 import { handleDeleteAccount } from '@functions/accounts/delete-account';
 import { runCleanup } from '@functions/cleanup';
-import { HOUR_MS, MINUTE_MS } from '@functions/durations';
 
 import { callFunction, callFunctionOrThrow, createReceipt } from './support/emulators';
 import { getContext, hasObject, seedFileRecords, toCaller } from './support/server-context';

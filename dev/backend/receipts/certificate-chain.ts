@@ -7,12 +7,13 @@ import {
   X509CertificateGenerator,
 } from '@peculiar/x509';
 
+import { DAY_MS } from '@/domain/clock/durations';
 import {
   INTERMEDIATE_MARKER_OID,
   LEAF_MARKER_OID,
 } from '@functions/purchases/app-store-certificates';
 
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 const ASN1_NULL = new Uint8Array([0x05, 0x00]);
 
 interface CertificateOptions {

@@ -2,9 +2,9 @@ import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
+import { MINUTE_MS } from '@/domain/clock/durations';
 import type { EmptyObject } from '@functions/api-types';
 import { drainQuery } from '@functions/drain-query';
-import { MINUTE_MS } from '@functions/durations';
 import { type FileRecord, getFileCollection, getObjectKeys } from '@functions/files/file-records';
 import { deleteObjects, queueObjectDeletion } from '@functions/files/object-deletions';
 import { getUserDocument } from '@functions/files/usage';

@@ -2,12 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { HOUR_MS, MINUTE_MS } from '@/domain/clock/durations';
 import type {
   CloudFileMetadata,
   CreateUploadResponse,
   UploadReservation,
 } from '@functions/api-types';
-import { HOUR_MS, MINUTE_MS } from '@functions/durations';
 import type { Caller } from '@functions/http/authenticate-caller';
 import type { ServerContext } from '@functions/server-context';
 import type { ObjectStorage } from '@functions/storage/object-storage';

@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@/domain/clock/durations';
 import type { FileKeyRequest, GetDownloadUrlResponse } from '@functions/api-types';
-import { MINUTE_MS } from '@functions/durations';
 import type { Caller } from '@functions/http/authenticate-caller';
 import type { ServerContext } from '@functions/server-context';
 

@@ -1,7 +1,7 @@
 import type { CollectionReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { HOUR_MS } from '@/domain/clock/durations';
 import { drainQuery } from '@functions/drain-query';
-import { HOUR_MS } from '@functions/durations';
 import type { ServerContext } from '@functions/server-context';
 import type { ObjectStorage } from '@functions/storage/object-storage';
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { ARTWORK_EXTENSIONS } from '@/domain/artwork';
 import { replayGainSchema } from '@/domain/playback/replay-gain';
 import { AUDIO_FORMATS, type TrackTags } from '@/domain/track';
 import { LIMITS } from '@functions/limits';
@@ -52,7 +53,7 @@ export const fileMetadataSchema = z.object({
     .object({
       byteCount: byteCountSchema.max(LIMITS.maxArtworkByteCount),
       contentHash: contentHashSchema,
-      extension: z.enum(['jpg', 'png', 'webp', 'gif', 'bmp']),
+      extension: z.enum(ARTWORK_EXTENSIONS),
     })
     .nullable(),
 });

@@ -2,13 +2,8 @@ import compact from 'lodash/compact';
 import max from 'lodash/max';
 import min from 'lodash/min';
 
-import {
-  type Clock,
-  convertLocalDateToTime,
-  DAY_MS,
-  getLocalDayNumber,
-  MINUTE_MS,
-} from '@/domain/clock/local-time';
+import { DAY_MS, MINUTE_MS } from '@/domain/clock/durations';
+import { type Clock, convertLocalDateToTime, getLocalDayNumber } from '@/domain/clock/local-time';
 import { parseTimeOfDay } from '@/domain/clock/time-of-day';
 
 import type { Alarm } from './alarm';

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 
-import { type Clock, getLocalDate, HOUR_MS } from '@/domain/clock/local-time';
+import { HOUR_MS } from '@/domain/clock/durations';
+import { type Clock, getLocalDate } from '@/domain/clock/local-time';
 import { parseTimeOfDay, type TimeOfDay } from '@/domain/clock/time-of-day';
 
 import type { Alarm } from './alarm';

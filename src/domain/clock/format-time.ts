@@ -2,7 +2,8 @@ import memoize from 'lodash/memoize';
 
 import { formatDuration } from '@/domain/text/format';
 
-import { type Clock, type ClockSettings, MINUTE_MS } from './local-time';
+import { MINUTE_MS } from './durations';
+import type { Clock, ClockSettings } from './local-time';
 import { getTimeOfDay, padToTwoDigits, serializeTimeOfDay, type TimeOfDay } from './time-of-day';
 
 export interface TimeParts {

@@ -2,9 +2,7 @@
 // travel. Date libraries need `formatToParts`, which is unreliable in Hermes on iOS.
 import memoize from 'lodash/memoize';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, MINUTE_MS } from './durations';
 
 export interface ClockSettings {
   /** An IANA name, such as "Europe/Berlin". */

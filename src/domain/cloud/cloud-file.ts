@@ -1,5 +1,5 @@
 import type { AudioFormat, Track } from '@/domain/track';
-import type { ApiLimits, CloudArtwork } from '@functions/api-types';
+import type { ApiLimits } from '@functions/api-types';
 
 export const CLOUD_LIMITS = {
   maxFileByteCount: 500_000_000,
@@ -31,11 +31,6 @@ export function getStorageLabel(track: Track): string {
   if (track.source === 'local') return 'On this phone';
   if (track.cloudKey === null) return 'Not in your cloud';
   return track.downloaded ? 'Downloaded' : 'Stream only';
-}
-
-/** Equals the path that the importer gives the same image, so both share one file. */
-export function getCloudArtworkPath({ contentHash, extension }: CloudArtwork): string {
-  return `artwork/${contentHash}.${extension}`;
 }
 
 export function getDownloadPath({ contentHash, format }: FileTrack): string {

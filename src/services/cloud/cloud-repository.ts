@@ -1,4 +1,4 @@
-import { getCloudArtworkPath } from '@/domain/cloud/cloud-file';
+import { getArtworkPath } from '@/domain/artwork';
 import type { TrackOrder } from '@/domain/library/sort-orders';
 import type { Track } from '@/domain/track';
 import type { SqlExecutor } from '@/services/database/database';
@@ -39,7 +39,7 @@ export function insertCloudFiles(
     key: file.key,
     ownerId,
     contentHash: file.contentHash,
-    artworkPath: file.artwork && getCloudArtworkPath(file.artwork),
+    artworkPath: file.artwork && getArtworkPath(file.artwork),
     json: JSON.stringify(file),
   }));
   return insertRows(executor, 'cloudFiles', rows, 'REPLACE');

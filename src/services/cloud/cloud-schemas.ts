@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { ARTWORK_EXTENSIONS } from '@/domain/artwork';
 import { replayGainSchema } from '@/domain/playback/replay-gain';
 import { AUDIO_FORMATS } from '@/domain/track';
 
@@ -7,7 +8,7 @@ import { AUDIO_FORMATS } from '@/domain/track';
 const fileContentSchema = z.object({ byteCount: z.int(), contentHash: z.hash('md5') });
 
 export const artworkSchema = fileContentSchema.extend({
-  extension: z.enum(['jpg', 'png', 'webp', 'gif', 'bmp']),
+  extension: z.enum(ARTWORK_EXTENSIONS),
 });
 
 const tagsSchema = z.object({

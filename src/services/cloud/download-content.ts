@@ -1,13 +1,9 @@
+import { getArtworkPath } from '@/domain/artwork';
 import { CloudError } from '@/domain/cloud/cloud-error';
-import {
-  type FileTrack,
-  getCloudArtworkPath,
-  getDownloadPath,
-  isStreamOnly,
-} from '@/domain/cloud/cloud-file';
+import { type FileTrack, getDownloadPath, isStreamOnly } from '@/domain/cloud/cloud-file';
 import type { AppServices } from '@/services/app-services';
 import { type FileStorage, readStoredFile } from '@/services/files/file-storage';
-import { hasFreeSpace } from '@/services/import/stage-track';
+import { hasFreeSpace } from '@/services/files/free-space';
 import { createStagingPath, type LibraryStorage } from '@/services/library/library-storage';
 import { selectLocalTracksByHash } from '@/services/library/track-repository';
 import type { FileContent } from '@functions/api-types';
@@ -84,7 +80,7 @@ export async function downloadArtwork(
   { key, artwork }: MissingArtwork,
   signal: AbortSignal,
 ): Promise<void> {
-  const path = getCloudArtworkPath(artwork);
+  const path = getArtworkPath(artwork);
   const stagedFiles = [];
   if (!(await services.fileStorage.hasFile(path))) {
     const stagingPath = await stageDownload(services, key, artwork, { signal, content: 'artwork' });

@@ -7,8 +7,8 @@ import { getTrackIndex } from '@/domain/library/track-index';
 import type { Track } from '@/domain/track';
 import type { SqlExecutor } from '@/services/database/database';
 import { insertRows, selectIds, selectJson } from '@/services/database/json-sql';
-import { createTrackId } from '@/services/import/stage-track';
 import { deleteTracks } from '@/services/library/library-writer';
+import { createTrackId } from '@/services/library/track-id';
 import type { CloudFile } from '@functions/api-types';
 
 import { selectActiveUserId } from './cloud-repository';

@@ -5,7 +5,7 @@ import type { Track } from '@/domain/track';
 import type { AppServices } from '@/services/app-services';
 import type { AudioSource, SourceRequest } from '@/services/audio/audio-source';
 import { REQUEST_TIMEOUT_MS } from '@/services/backend/backend-client';
-import { hasFreeSpace } from '@/services/import/stage-track';
+import { hasFreeSpace } from '@/services/files/free-space';
 import { estimateEndSec, type WriteTask } from '@/services/playback/file-producer';
 import {
   type GrowingFileContext,

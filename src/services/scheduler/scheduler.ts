@@ -1,5 +1,7 @@
+import { HOUR_MS } from '@/domain/clock/durations';
+
 /** The audio session stays active while a deadline is at most this far away. */
-export const KEEP_ALIVE_WINDOW_MS = 12 * 60 * 60 * 1000;
+export const KEEP_ALIVE_WINDOW_MS = 12 * HOUR_MS;
 
 export type CancelDeadline = () => void;
 

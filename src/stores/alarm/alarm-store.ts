@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { alarmSchema, type AlarmSettings, SNOOZE_DURATION_MIN } from '@/domain/alarm/alarm';
 import { formatSnooze, formatToggleResult } from '@/domain/alarm/alarm-labels';
 import { getNextRingTime } from '@/domain/alarm/fire-times';
-import { MINUTE_MS } from '@/domain/clock/local-time';
+import { MINUTE_MS } from '@/domain/clock/durations';
 import { readClock } from '@/services/clock/localization';
 import { persistStore } from '@/stores/persist-store';
 import type { StoreContext } from '@/stores/store-context';

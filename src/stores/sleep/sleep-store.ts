@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { MINUTE_MS } from '@/domain/clock/local-time';
+import { MINUTE_MS } from '@/domain/clock/durations';
 import {
   DEFAULT_SLEEP_TIMER,
   type SleepSettings,

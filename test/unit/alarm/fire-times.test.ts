@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
 import { getNextFireTime } from '@/domain/alarm/fire-times';
+import { DAY_MS } from '@/domain/clock/durations';
 import { formatTimeOfDay } from '@/domain/clock/format-time';
 
 const EVERY_DAY = 0b1111111;
 const QUARTER_HOUR_MS = 900_000;
-const DAY_MS = 86_400_000;
 
 /** Zones with their clock changes of 2027: at midnight, of 30 minutes, and in both hemispheres. */
 const CLOCK_CHANGES = [

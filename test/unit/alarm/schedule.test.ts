@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/domain/clock/durations';
 import {
   advanceTimeTo,
   advanceToAlarm,
@@ -10,7 +11,6 @@ import { advanceTime, startPlayback } from '@test/support/playback';
 import { getToastMessage, launchTestApp, relaunchTestApp } from '@test/support/test-app';
 
 const EVERY_DAY = 0b1111111;
-const HOUR_MS = 3_600_000;
 
 async function setBerlinAlarm(nowText: string, settings) {
   const app = await launchTestApp({ startTimeMs: Date.parse(nowText) });

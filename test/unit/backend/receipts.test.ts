@@ -1,9 +1,8 @@
+import { DAY_MS } from '@/domain/clock/durations';
 import { createCertificateChain } from '@dev/backend/receipts/certificate-chain';
 import { createReceiptSigner } from '@dev/backend/receipts/receipt-signer';
 import { verifyAppStoreReceipt } from '@functions/purchases/app-store-receipt';
 import { verifyPlayStoreReceipt } from '@functions/purchases/play-store-receipt';
-
-const DAY_MS = 86_400_000;
 
 let signer;
 

@@ -1,8 +1,8 @@
+import { HOUR_MS } from '@/domain/clock/durations';
 import { createAudioOutput } from '@/services/audio/audio-output';
 import { createAudioClockScheduler } from '@/services/scheduler/audio-clock-scheduler';
 
 const STEP_MS = 500;
-const HOUR_MS = 3_600_000;
 
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 

@@ -1,4 +1,4 @@
-import type { Scheduler } from './scheduler';
+import type { Scheduler } from '@/services/scheduler/scheduler';
 
 // A timer does not follow changes to the wall clock, so a long wait is checked in steps.
 const MAX_TIMER_DELAY_MS = 10_000;
