@@ -6,8 +6,8 @@ import { createExpoDatabase } from '@/services/database/expo-database';
 import { nativeAppLifecycle } from '@/services/lifecycle/native-app-lifecycle';
 import { consoleLogger } from '@/services/logging/logger';
 import { httpStreamProbe } from '@/services/radio/http-stream-probe';
-import { timerScheduler } from '@/services/scheduler/timer-scheduler';
 import { addSongTitles } from '@dev/stations/browser-song-titles';
+import { timerScheduler } from '@dev/timer-scheduler';
 import { createFakeAlarmNotifier } from '@test/fakeAlarmNotifier';
 
 import { browserApeDecoder } from './browser-ape-decoder';

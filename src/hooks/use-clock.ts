@@ -1,6 +1,7 @@
 import { useEffect, useReducer } from 'react';
 
-import { type Clock, MINUTE_MS } from '@/domain/clock/local-time';
+import { MINUTE_MS } from '@/domain/clock/durations';
+import type { Clock } from '@/domain/clock/local-time';
 import { readClock } from '@/services/clock/localization';
 
 import { useServices } from './use-app';

@@ -8,6 +8,7 @@ import {
 import uniqBy from 'lodash/uniqBy';
 import { useDebounce } from 'use-debounce';
 
+import { HOUR_MS } from '@/domain/clock/durations';
 import type { StationSearch } from '@/domain/radio/station-search';
 import { useServices } from '@/hooks/use-app';
 import type { BackendError } from '@/services/backend/backend-client';
@@ -19,7 +20,7 @@ import type {
 } from '@functions/stations/station-api-types';
 
 const TYPING_DEBOUNCE_MS = 200;
-const STALE_TIME_MS = 60 * 60_000;
+const STALE_TIME_MS = HOUR_MS;
 
 export type StationSearchResult = UseInfiniteQueryResult<SearchStationsResponse, BackendError>;
 

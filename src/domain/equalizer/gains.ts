@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { BAND_FREQUENCIES_HZ } from './filters';
 
 export const MAX_GAIN_DB = 12;
-export const GAIN_STEP_DB = 0.5;
+const GAIN_STEP_DB = 0.5;
 
 /** A drag holds 0 dB for this much extra travel on each side. */
 const DETENT_TRAVEL_DB = 0.75;

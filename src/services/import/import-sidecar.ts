@@ -22,12 +22,13 @@ import type { SqlExecutor } from '@/services/database/database';
 import { JSON_VALUES } from '@/services/database/json-sql';
 import { readTextFile } from '@/services/files/read-text-file';
 import { replaceTracks } from '@/services/library/replace-tracks';
+import { createTrackId } from '@/services/library/track-id';
 import { selectLocalTracksByHash, selectTracksWhere } from '@/services/library/track-repository';
 import { saveFileLyrics, selectLyrics } from '@/services/lyrics/lyrics-repository';
 
 import type { AudioFileFinder } from './audio-file-finder';
 import type { ImportResult } from './import-result';
-import { createTrackId, type ImportServices } from './stage-track';
+import type { ImportServices } from './stage-track';
 
 export type ImportContext = ImportServices & { audioFileFinder: AudioFileFinder };
 

@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import { nanoid } from 'nanoid/non-secure';
 
 import { ImportError, MAX_IMPORT_BYTE_COUNT } from '@/domain/import/import-error';
 import type { ImportTask, PickedFile } from '@/domain/import/import-plan';
@@ -8,21 +7,20 @@ import type { Lyrics } from '@/domain/lyrics/lyrics';
 import { NEW_TRACK_DEFAULTS, type Track } from '@/domain/track';
 import type { AppServices } from '@/services/app-services';
 import { type FileStorage, readStoredFile } from '@/services/files/file-storage';
+import { hasFreeSpace } from '@/services/files/free-space';
 import { readPickedFile } from '@/services/files/read-picked-file';
 import {
   createStagingPath,
   type LibraryStorage,
   type StagedFile,
 } from '@/services/library/library-storage';
+import { createTrackId } from '@/services/library/track-id';
 import { selectLocalTracksByHash } from '@/services/library/track-repository';
 import { readMetadata } from '@/services/metadata/read-metadata';
 
 import { MAX_COVER_BYTE_COUNT, stageArtwork } from './stage-artwork';
 
 const TRACK_DIRECTORY = 'tracks';
-const TRACK_ID_LENGTH = 12;
-/** Left free for the database, artwork and the system. */
-const RESERVED_BYTE_COUNT = 50_000_000;
 
 export type ImportServices = Pick<
   AppServices,
@@ -38,14 +36,6 @@ export interface StagedImport {
   lyrics: Lyrics | null;
   /** Existing tracks whose file was missing and that this import restores. */
   restoredTracks: Track[];
-}
-
-export function createTrackId(): string {
-  return nanoid(TRACK_ID_LENGTH);
-}
-
-export async function hasFreeSpace(fileStorage: FileStorage, byteCount: number): Promise<boolean> {
-  return (await fileStorage.getFreeByteCount()) >= byteCount + RESERVED_BYTE_COUNT;
 }
 
 async function copyPickedFile(

@@ -56,7 +56,7 @@ export function listOwnPresets({ customGains, userPresets }: PresetSources): EqP
   return customGains ? [{ ...CUSTOM_PRESET, ...customGains }, ...userPresets] : userPresets;
 }
 
-export function listPresets(sources: PresetSources): EqPreset[] {
+function listPresets(sources: PresetSources): EqPreset[] {
   return [...listOwnPresets(sources), ...FREE_PRESETS, ...PREMIUM_PRESETS];
 }
 

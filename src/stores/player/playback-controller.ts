@@ -16,7 +16,10 @@ import {
   type PlayerStateAccess,
 } from './player-state';
 
-export interface LoadOptions {
+/** The Vorbis decoder ignores a seek beyond its last sample, where a rounded duration may lie. */
+const SEEK_END_MARGIN_MS = 100;
+
+export interface LoadItemOptions {
   shouldPlay: boolean;
   positionMs?: number;
 }
@@ -24,7 +27,7 @@ export interface LoadOptions {
 /** The only object that commands the engine. Its promises never reject. */
 export interface PlaybackController {
   /** Applies `changes`, then loads whichever item is current. Resolves before audio starts. */
-  loadItem(changes: Partial<PlayerState>, options: LoadOptions): Promise<void>;
+  loadItem(changes: Partial<PlayerState>, options: LoadItemOptions): Promise<void>;
   /** Applies `changes` that keep the current item, without interrupting it. */
   applyEdit(changes: Partial<PlayerState>): void;
   play(): Promise<void>;
@@ -48,7 +51,7 @@ export function createPlaybackController(
 
   async function loadItem(
     changes: Partial<PlayerState>,
-    { shouldPlay, positionMs = 0 }: LoadOptions,
+    { shouldPlay, positionMs = 0 }: LoadItemOptions,
   ): Promise<void> {
     const loadId = ++latestLoadId;
     engine.stop();
@@ -160,7 +163,8 @@ export function createPlaybackController(
     seekTo(targetMs) {
       const state = getState();
       if (state.currentMedia?.kind !== 'track') return;
-      const positionMs = clamp(Math.round(targetMs), 0, getMediaDurationMs(state.currentMedia));
+      const maxPositionMs = getMediaDurationMs(state.currentMedia) - SEEK_END_MARGIN_MS;
+      const positionMs = clamp(Math.round(targetMs), 0, Math.max(0, maxPositionMs));
       positionStore.setState({ positionMs });
       const isOpening = engine.hasSource() && !engine.seek(positionMs / 1000);
       if (isOpening) void loadItem({}, { shouldPlay: isPlaybackActive(state), positionMs });
