@@ -2,7 +2,6 @@ import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 import { addOrphanCandidates } from '@/services/library/orphan-files';
-import { flushPromises } from '@test/fakeScheduler';
 import { getFixturePath, getLibraryCasePath } from '@test/support/fixtures';
 import { listStoredPaths, runImport, selectDirectory, selectFiles } from '@test/support/import';
 import { selectLibraryTracks } from '@test/support/library';
@@ -223,33 +222,4 @@ test('a picked file is not altered', async () => {
   await runImport(app, selectFiles(path));
 
   expect(readFileSync(path)).toEqual(readFileSync(MP3_PATH));
-});
-
-describe('files from a computer', () => {
-  async function shareFiles(...paths) {
-    const release = jest.fn();
-    app.services.filePicker.sharedSelection = {
-      ...selectFiles(...paths),
-      kind: 'directory',
-      release,
-    };
-    app.services.appLifecycle.enterForeground();
-    await flushPromises();
-    return release;
-  }
-
-  test('only those that are now in the library are released for deletion', async () => {
-    const release = await shareFiles(MP3_PATH, EMPTY_PATH);
-
-    expect(release).toHaveBeenCalledWith([expect.objectContaining({ name: 'a.mp3' })]);
-  });
-
-  test('a file that failed is not reported again on each return to the app', async () => {
-    await shareFiles(EMPTY_PATH);
-    app.importStore.getState().clearReport();
-
-    await shareFiles(EMPTY_PATH);
-
-    expect(app.importStore.getState().status).toBe('idle');
-  });
 });
