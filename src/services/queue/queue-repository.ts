@@ -57,7 +57,16 @@ export async function updatePlayerSnapshot(
       JSON.stringify(removedItems.map(({ id }) => id)),
     ]);
   }
-  await insertRows(transaction, 'queueItems', addedItems);
+  if (addedItems.length > 0) {
+    // An item whose track has just been deleted must not fail the save of the others.
+    await transaction.executeStatement(
+      `INSERT INTO queueItems (id, position, originalOrder, trackId, stationId, origin)
+       SELECT value ->> 'id', value ->> 'position', value ->> 'originalOrder',
+         value ->> 'trackId' AS trackId, value ->> 'stationId', value ->> 'origin'
+       FROM json_each(?) WHERE trackId IS NULL OR trackId IN (SELECT id FROM tracks)`,
+      [JSON.stringify(addedItems)],
+    );
+  }
   await transaction.executeStatement(
     `UPDATE playerState SET
        currentItemId = ?, nextItemId = ?, positionMs = ?, repeat = ?, shuffle = ?, shuffleSeed = ?`,

@@ -13,31 +13,41 @@ const POSITION_SAVE_INTERVAL_MS = 5000;
 
 /** Restores the saved queue, paused, and from then on saves each change. */
 export async function persistPlayer(
-  { database, logger }: StoreContext,
+  { database, logger, toastStore }: StoreContext,
   controller: PlaybackController,
   access: PlayerStateAccess,
 ): Promise<void> {
   const { getState, subscribe, positionStore } = access;
-  let savedSnapshot = await database.runTransaction(async (transaction) => {
-    await deleteUnqueuedStations(transaction);
-    return selectPlayerSnapshot(transaction);
-  });
+  // Apart from the read, so that the queue also returns while the disk is full.
+  deleteUnqueuedStations(database).catch(logger.logError);
+  let savedSnapshot = await database.runTransaction(selectPlayerSnapshot);
   const enqueueTask = createTaskQueue();
   let isSavePending = false;
+  let attemptedPositionMs = savedSnapshot.positionMs;
+  let hasReportedFailure = false;
 
   async function saveSnapshot(): Promise<void> {
     isSavePending = false;
     const snapshot = getListenerSnapshot(access);
+    attemptedPositionMs = snapshot.positionMs;
     await database.runTransaction((transaction) =>
       updatePlayerSnapshot(transaction, savedSnapshot.items, snapshot),
     );
     savedSnapshot = snapshot;
+    hasReportedFailure = false;
+  }
+
+  // Playback repeats a failed save every few seconds.
+  function reportSaveFailure(error: unknown): void {
+    if (hasReportedFailure) return;
+    hasReportedFailure = true;
+    toastStore.getState().showError('Your queue still plays, but it couldn’t be saved.', error);
   }
 
   function requestSave(): void {
     if (isSavePending) return;
     isSavePending = true;
-    enqueueTask(saveSnapshot).catch(logger.logError);
+    enqueueTask(saveSnapshot).catch(reportSaveFailure);
   }
 
   const { positionMs, ...queueState } = savedSnapshot;
@@ -45,7 +55,7 @@ export async function persistPlayer(
   subscribe(requestSave);
   positionStore.subscribe((position) => {
     if (isAlarmQueue(getState())) return;
-    const unsavedMs = Math.abs(position.positionMs - savedSnapshot.positionMs);
+    const unsavedMs = Math.abs(position.positionMs - attemptedPositionMs);
     if (getState().status !== 'playing' || unsavedMs >= POSITION_SAVE_INTERVAL_MS) requestSave();
   });
   await loading;
