@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { registerApp } from '@/bootstrap/register-app';
@@ -8,7 +9,8 @@ import { claimFirstLaunch, importSamples } from '@dev/samples/import-samples';
 
 import { createBrowserServices } from './create-browser-services';
 import { acquireDatabaseLock } from './database-lock';
-import { preventRetargetedClicks } from './retargeted-clicks';
+import { reportFrameAsViewport } from './phone-frame';
+import { preventClicksAfterDrag, preventRetargetedClicks } from './spurious-clicks';
 
 function SecondTabNotice(): ReactElement | null {
   if (!useAppFonts()) return null;
@@ -28,8 +30,10 @@ async function startPreview(): Promise<void> {
   if ((await claimFirstLaunch(app)) && includesSamples)
     await importSamples(app, async (url) => url);
   // For the browser's console, the browser tests and the screenshots.
-  Object.assign(globalThis, { duskdial: app });
+  Object.assign(globalThis, { duskdial: { ...app, router } });
 }
 
 preventRetargetedClicks();
+preventClicksAfterDrag();
+reportFrameAsViewport();
 startPreview().catch(console.error);

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import {
   getButton,
+  getTab,
   measureOutputPeak,
   openPreview,
   playSampleAlbum,
@@ -36,4 +37,16 @@ test('a second tab explains that the library is in use', async ({ page, context 
   await secondPage.goto('/');
 
   await expect(secondPage.getByText('Duskdial is open in another tab')).toBeVisible();
+});
+
+test.describe('in a desktop window', () => {
+  test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false, isMobile: false });
+
+  test('the app is laid out for a phone’s width', async ({ page }) => {
+    await openPreview(page);
+
+    await getTab(page, 'Albums').click();
+
+    await expect(getButton(page, /^Casa Lenta/)).toHaveCSS('width', '168px');
+  });
 });
