@@ -9,8 +9,8 @@ export const TILE_GRADIENTS = {
 } as const;
 
 export const COLLECTION_HEADER_SCRIM = {
-  colors: ['#0C0E1466', '#0C0E1400', '#1C0C2400', '#1C0C24A6', '#0C0E14'],
-  locations: [0, 0.24, 0.4, 0.6, 0.88],
+  colors: ['#0C0E1466', '#0C0E1400', '#1C0C2400', '#1C0C24BF', '#0C0E14'],
+  locations: [0, 0.24, 0.38, 0.62, 0.88],
 } as const;
 
 export const PLAYER_SCRIM = {
@@ -19,8 +19,14 @@ export const PLAYER_SCRIM = {
 } as const;
 
 export const RADIO_SCRIM = {
-  colors: ['#0C0E1466', '#0C0E1485', '#0C0A16DB'],
+  colors: ['#0C0E1480', '#0C0E1494', '#0C0A16DB'],
   locations: [0, 0.45, 1],
+} as const;
+
+export const LIVE_LINE_GRADIENT = {
+  colors: ['#FFFFFF00', '#FFFFFF4D'],
+  start: { x: 0, y: 0 },
+  end: { x: 1, y: 0 },
 } as const;
 
 export const SUN_COLORS = {

@@ -27,3 +27,6 @@ export const DISABLED_OPACITY = 0.45;
 
 /** The limit on text scaling where a control cannot grow, such as the floating bars. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+/** The limit on text scaling for titles and buttons, beyond which their words would break. */
+export const LABEL_FONT_SCALE = 1.6;

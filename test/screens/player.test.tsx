@@ -131,13 +131,23 @@ describe('Now Playing', () => {
     expect(getAudibleTitles(app)).toEqual(['C']);
   });
 
-  test('Skip continues after the track that failed', async () => {
+  test('Next continues after the track that failed', async () => {
     const app = await openPlayer({ tracks: [...CORRUPT_TRACKS, 'D'] });
 
-    await pressButton('Skip');
+    await pressButton('Next');
     await advanceTime(app);
 
     expect(getAudibleTitles(app)).toEqual(['D']);
+  });
+
+  test('Previous returns to the track before the one that failed', async () => {
+    const app = await openPlayer({ tracks: CORRUPT_TRACKS });
+    await writeFakeAudio(app, createTrack({ title: 'B' }));
+
+    await pressButton('Previous');
+    await advanceTime(app);
+
+    expect(getAudibleTitles(app)).toEqual(['B']);
   });
 });
 

@@ -7,6 +7,7 @@ import { ExpoRoot } from 'expo-router';
 
 import { LaunchGate } from '@/components/shell/launch-gate';
 
+import { failOnConsoleMessages } from './console-guard';
 import type { TestApp } from './test-app';
 
 const ROUTE_DIRECTORY = join(__dirname, '../../src/app');
@@ -20,6 +21,7 @@ timeoutManager.setTimeoutProvider({
 });
 
 configure({ asyncUtilTimeout: 15_000 });
+failOnConsoleMessages();
 
 // The stores change outside React by design, so tests wait with findBy and waitFor, not act.
 beforeEach(() => {
@@ -45,7 +47,7 @@ export function renderRoutes(app: TestApp, url: string) {
 /** Renders the real routes on `app`, starting at `url`, and waits for the tabs. */
 export async function renderApp(app: TestApp, url = '/') {
   renderRoutes(app, url);
-  await screen.findByRole('tab', { name: 'Settings', includeHiddenElements: true });
+  await screen.findByLabelText('Settings', { includeHiddenElements: true });
 }
 
 export async function pressButton(name: string | RegExp) {

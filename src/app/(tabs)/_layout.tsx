@@ -1,1 +1,2 @@
+export { ErrorScreen as ErrorBoundary } from '@/components/shell/error-screen';
 export { TabsLayout as default } from '@/components/shell/tabs-layout';

@@ -9,6 +9,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { TextButton } from '@/components/ui/text-button';
 import type { LabelledAction } from '@/components/ui/touchable';
 import { useServices, useStores, useStoreState } from '@/hooks/use-app';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { DARK_THEME } from '@/styles/colors';
 import { GAPS, INSETS, RADII } from '@/styles/metrics';
 import { AVATAR_GRADIENT } from '@/styles/premium';
@@ -23,9 +24,10 @@ interface AccountSummaryProps {
 }
 
 function AccountSummary({ avatar, title, subtitle, action }: AccountSummaryProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
-    <Card style={styles.card}>
-      {avatar}
+    <Card style={[styles.card, !hasLargeText && styles.row]}>
+      {!hasLargeText && avatar}
       <View accessible style={styles.text}>
         <AppText variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
           {title}
@@ -34,7 +36,7 @@ function AccountSummary({ avatar, title, subtitle, action }: AccountSummaryProps
           {subtitle}
         </AppText>
       </View>
-      {action && <TextButton isCompact {...action} />}
+      {action && <TextButton isCompact {...action} style={styles.action} />}
     </Card>
   );
 }
@@ -92,13 +94,8 @@ export function AccountCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAPS.row,
-    paddingHorizontal: INSETS.card,
-    paddingVertical: 11,
-  },
+  card: { paddingHorizontal: INSETS.card, paddingVertical: 11 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAPS.row },
   avatar: {
     width: AVATAR_SIZE,
     height: AVATAR_SIZE,
@@ -107,5 +104,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.capsule,
   },
   initial: { color: DARK_THEME.colors.onAccentText },
-  text: { flex: 1, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  action: { justifyContent: 'flex-start' },
 });

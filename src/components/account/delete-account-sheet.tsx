@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -17,6 +18,7 @@ import { showAuthFailure } from './show-auth-failure';
 export function DeleteAccountSheet(): ReactElement {
   const { deleteAccount } = useStores().accountStore.getState();
   const isSignedIn = useStoreState('accountStore', (state) => state.user !== null);
+  const isFocused = useIsFocused();
   const { control, formState, handleSubmit, setError } = useForm<Credentials>({
     resolver: zodResolver(passwordConfirmationSchema),
     defaultValues: { email: '', password: '' },
@@ -24,8 +26,8 @@ export function DeleteAccountSheet(): ReactElement {
   const { errors, isSubmitting } = formState;
 
   useEffect(() => {
-    if (!isSignedIn) closeScreen();
-  }, [isSignedIn]);
+    if (!isSignedIn && isFocused) closeScreen();
+  }, [isSignedIn, isFocused]);
 
   async function requestDeletion({ password }: Credentials): Promise<void> {
     const failureReason = await deleteAccount(password);

@@ -70,7 +70,6 @@ export function SignInForm({ mode, onModeChange }: SignInFormProps): ReactElemen
         <TextButton
           isCompact
           label="Forgot password?"
-          hitSlop={0}
           style={styles.resetLink}
           onPress={() => changeMode('resetPassword')}
         />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { createStylesHook } from '@/hooks/use-theme';
 import { GAPS, INSETS, RADII } from '@/styles/metrics';
 
@@ -14,9 +15,12 @@ export function SignInIntroduction({
   message: string;
 }): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.introduction}>
-      <Image aria-hidden alt="" source={require('@assets/images/icon.png')} style={styles.icon} />
+      {!hasLargeText && (
+        <Image aria-hidden alt="" source={require('@assets/images/icon.png')} style={styles.icon} />
+      )}
       <View style={styles.text}>
         <AppText variant="heading">{heading}</AppText>
         <AppText color="secondaryText">{message}</AppText>

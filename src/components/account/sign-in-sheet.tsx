@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import * as z from 'zod';
 
@@ -22,14 +23,15 @@ export function SignInSheet(): ReactElement {
   const { isConfigured } = useServices().authService;
   const { unlockPremium } = useStores().premiumStore.getState();
   const isSignedIn = useStoreState('accountStore', (state) => state.user !== null);
+  const isFocused = useIsFocused();
   const [mode, setMode] = useState<SignInMode>('signIn');
   const { title, heading, message } = SIGN_IN_MODES[mode];
 
   useEffect(() => {
-    if (!isSignedIn) return;
+    if (!isSignedIn || !isFocused) return;
     closeScreen();
     if (nextAction) void unlockPremium(nextAction);
-  }, [isSignedIn, nextAction, unlockPremium]);
+  }, [isSignedIn, isFocused, nextAction, unlockPremium]);
 
   return (
     <Sheet title={title} closeLabel="Cancel">

@@ -6,7 +6,7 @@ import { useStoreState } from '@/hooks/use-app';
 
 const RINGING_PATH = '/alarm-ringing';
 
-/** Keeps the ringing screen on top while the alarm rings, also after Android's Back button. */
+/** Keeps the ringing screen on top while the alarm rings, also over a screen that opens later. */
 export function RingingPresenter(): null {
   const isRinging = useStoreState('alarmStore', (state) => state.ringing !== null);
   const isPresented = usePathname() === RINGING_PATH;

@@ -1,5 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
+import noop from 'lodash/noop';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +14,7 @@ import { SNOOZE_DURATION_MIN } from '@/domain/alarm/alarm';
 import { getGreeting } from '@/domain/alarm/alarm-labels';
 import { formatLocalDate } from '@/domain/clock/format-time';
 import { useStores, useStoreState } from '@/hooks/use-app';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useClock } from '@/hooks/use-clock';
 import { ARTWORK_THEME } from '@/styles/colors';
 import { COMPACT_FONT_SCALE, GAPS, INSETS, RADII } from '@/styles/metrics';
@@ -58,6 +60,7 @@ export function RingingScreen(): ReactElement {
   const isFocused = useIsFocused();
   const clock = useClock();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useBackButton(noop);
 
   useEffect(() => {
     if (!sound && isFocused) closeScreen();

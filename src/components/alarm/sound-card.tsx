@@ -1,25 +1,25 @@
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSourceSummary } from '@/components/source/use-source-summary';
 import { AppText } from '@/components/ui/app-text';
 import { RowCard } from '@/components/ui/card';
-import { CardRow } from '@/components/ui/card-row';
+import { CardRow, type CardRowProps } from '@/components/ui/card-row';
 import { Icon } from '@/components/ui/icon';
 import { Slider } from '@/components/ui/slider';
 import { SliderRow } from '@/components/ui/slider-row';
 import { RAMP_RANGE_SEC, VOLUME_RANGE_PERCENT } from '@/domain/alarm/alarm';
 import { TONE_NAME } from '@/domain/alarm/alarm-labels';
 import { useStoreState } from '@/hooks/use-app';
-import { COMPACT_FONT_SCALE, GAPS } from '@/styles/metrics';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { GAPS } from '@/styles/metrics';
 
 const COVER_SIZE = 28;
 
 /** Has its slider beside the title, unless large text needs the whole line for the title. */
 function CompactSliderRow(props: ComponentProps<typeof SliderRow>): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > COMPACT_FONT_SCALE) return <SliderRow {...props} />;
+  if (useHasLargeText()) return <SliderRow {...props} />;
   const { icon, title, formatValue, ...sliderProps } = props;
   const valueText = formatValue(props.value);
   return (
@@ -38,28 +38,37 @@ function CompactSliderRow(props: ComponentProps<typeof SliderRow>): ReactElement
   );
 }
 
-export function SoundCard(): ReactElement {
-  const { sourceRef, volumePercent, rampSec, updateSound } = useStoreState(
-    'alarmStore',
-    (state) => state,
-  );
+function SourceRow(): ReactElement {
+  const sourceRef = useStoreState('alarmStore', (state) => state.sourceRef);
   const source = useSourceSummary(sourceRef, COVER_SIZE);
+  const name = source?.name ?? TONE_NAME;
+  const rowProps: CardRowProps = {
+    icon: sourceRef?.kind === 'station' ? 'radio-outline' : 'musical-notes-outline',
+    title: 'Wake to',
+    onPress: () => router.push('/alarm-source'),
+  };
+  if (useHasLargeText()) return <CardRow {...rowProps} value={name} />;
+  return (
+    <CardRow
+      {...rowProps}
+      trailing={
+        <View style={styles.trailing}>
+          {source?.cover}
+          <AppText color="secondaryText" numberOfLines={1} style={styles.sourceName}>
+            {name}
+          </AppText>
+          <Icon name="chevron-forward" size={16} color="secondaryText" />
+        </View>
+      }
+    />
+  );
+}
+
+export function SoundCard(): ReactElement {
+  const { volumePercent, rampSec, updateSound } = useStoreState('alarmStore', (state) => state);
   return (
     <RowCard>
-      <CardRow
-        icon={sourceRef?.kind === 'station' ? 'radio-outline' : 'musical-notes-outline'}
-        title="Wake to"
-        onPress={() => router.push('/alarm-source')}
-        trailing={
-          <View style={styles.trailing}>
-            {source?.cover}
-            <AppText color="secondaryText" numberOfLines={1} style={styles.sourceName}>
-              {source?.name ?? TONE_NAME}
-            </AppText>
-            <Icon name="chevron-forward" size={16} color="secondaryText" />
-          </View>
-        }
-      />
+      <SourceRow />
       <CompactSliderRow
         icon="volume-medium-outline"
         title="Volume"

@@ -69,6 +69,7 @@ export function CloudList({ ownerId, trackIds, searchText }: CloudListProps): Re
       refreshing={isPulled}
       onRefresh={() => void refreshList()}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: contentPadding }}
     />

@@ -63,6 +63,7 @@ function UploadChoices({ trackIds, selectedIds, onChange }: UploadChoicesProps):
         )}
         ListEmptyComponent={NoMatches}
         maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />
     </>
@@ -98,6 +99,7 @@ export function UploadSheet(): ReactElement {
       title="Choose songs"
       closeLabel="Cancel"
       isFullHeight
+      hasUnsavedInput={selectedIds.size > 0}
       footer={selectedIds.size > 0 && submitButton}
     >
       <LibraryQueryView query={cloudQueries.getUploadableTrackIds()}>

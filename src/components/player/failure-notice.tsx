@@ -5,15 +5,48 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { getPreviousIndex } from '@/domain/queue/queue';
 import { useStores, useStoreState } from '@/hooks/use-app';
 import { hasNextItem } from '@/stores/player/player-state';
 import { COMPACT_FONT_SCALE, GAPS, INSETS } from '@/styles/metrics';
 
+function RecoveryButtons(): ReactElement {
+  const player = useStoreState('playerStore', (state) => state);
+  const previousIndex = getPreviousIndex(player, player.repeat);
+  return (
+    <View style={styles.row}>
+      {previousIndex !== null && (
+        <IconButton
+          variant="filled"
+          icon="play-skip-back"
+          label="Previous"
+          // skipToPrevious would restart a track that failed after its first seconds.
+          onPress={() => void player.skipToIndex(previousIndex)}
+        />
+      )}
+      <Button
+        isCompact
+        icon="refresh"
+        label="Retry"
+        onPress={() => void player.play()}
+        style={styles.flexible}
+      />
+      {hasNextItem(player) && (
+        <IconButton
+          variant="filled"
+          icon="play-skip-forward"
+          label="Next"
+          onPress={() => void player.skipToNext()}
+        />
+      )}
+    </View>
+  );
+}
+
 /** Replaces the seek bar and the transport buttons after playback has failed. */
 export function FailureNotice({ message }: { message: string }): ReactElement {
-  const { playerStore, toastStore } = useStores();
-  const { play, skipToNext } = playerStore.getState();
-  const canSkip = useStoreState('playerStore', hasNextItem);
+  const { toastStore } = useStores();
 
   // The same message is also a toast, for when another screen is in front.
   useEffect(() => {
@@ -33,25 +66,7 @@ export function FailureNotice({ message }: { message: string }): ReactElement {
           {message}
         </AppText>
       </View>
-      <View style={styles.row}>
-        <Button
-          isCompact
-          icon="refresh"
-          label="Retry"
-          onPress={() => void play()}
-          style={styles.flexible}
-        />
-        {canSkip && (
-          <Button
-            isCompact
-            variant="secondary"
-            icon="play-skip-forward"
-            label="Skip"
-            onPress={() => void skipToNext()}
-            style={styles.flexible}
-          />
-        )}
-      </View>
+      <RecoveryButtons />
     </Card>
   );
 }

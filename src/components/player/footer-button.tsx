@@ -23,9 +23,9 @@ export function FooterButton({
   const color = isActive ? 'accentText' : 'primaryText';
   return (
     <Touchable aria-label={label} {...props} style={[styles.button, isActive && styles.active]}>
-      <Icon name={icon} color={color} />
+      <Icon name={icon} size={22} color={color} />
       <AppText
-        variant="chip"
+        variant="caption"
         color={color}
         isTabular
         numberOfLines={1}
@@ -45,7 +45,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     gap: 4,
     borderRadius: RADII.card,
-    backgroundColor: colors.controlBackground,
+    backgroundColor: colors.cardBackground,
   },
   active: { backgroundColor: colors.accentTint, boxShadow: `inset 0 0 0 1px ${colors.accentTint}` },
 }));

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { formatStationQuality } from '@/domain/radio/station-labels';
 import type { Station } from '@/domain/station';
 import { useStoreState } from '@/hooks/use-app';
 import { createStylesHook } from '@/hooks/use-theme';
+import { LIVE_LINE_GRADIENT } from '@/styles/gradients';
 import { GAPS, RADII } from '@/styles/metrics';
 
 /** Replaces the seek bar while a station is current. */
@@ -15,14 +17,14 @@ export function LiveIndicator({ station }: { station: Station }): ReactElement {
   return (
     <View style={styles.indicator}>
       <View style={styles.row}>
-        <View style={styles.line} />
+        <LinearGradient {...LIVE_LINE_GRADIENT} style={styles.line} />
         <View style={styles.capsule}>
           <View style={styles.dot} />
           <AppText variant="caption" color="onAccentText" style={styles.label}>
             LIVE
           </AppText>
         </View>
-        <View style={styles.line} />
+        <LinearGradient {...LIVE_LINE_GRADIENT} style={[styles.line, styles.mirrored]} />
       </View>
       <AppText variant="micro" color="secondaryText">
         {isConnecting ? 'Connecting…' : formatStationQuality(station)}
@@ -34,7 +36,8 @@ export function LiveIndicator({ station }: { station: Station }): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   indicator: { minHeight: 58, alignItems: 'center', gap: 6, paddingTop: GAPS.row },
   row: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: GAPS.row },
-  line: { flex: 1, height: 3, borderRadius: RADII.capsule, backgroundColor: colors.sliderTrack },
+  line: { flex: 1, height: 3, borderRadius: RADII.capsule },
+  mirrored: { transform: [{ scaleX: -1 }] },
   capsule: {
     flexDirection: 'row',
     alignItems: 'center',

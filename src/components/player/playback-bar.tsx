@@ -10,7 +10,7 @@ import { ProgressRing } from '@/components/ui/progress-ring';
 import { Touchable } from '@/components/ui/touchable';
 import { getMediaDurationMs, getMediaSubtitle, getMediaTitle, type Media } from '@/domain/media';
 import { useStores, useStoreState } from '@/hooks/use-app';
-import { hasNextItem, isPlaybackActive } from '@/stores/player/player-state';
+import { hasNextItem, isPlaybackActive, type PlayerState } from '@/stores/player/player-state';
 import { COMPACT_FONT_SCALE, GAPS, RADII, SIZES } from '@/styles/metrics';
 
 import { MediaCover } from './media-cover';
@@ -24,11 +24,16 @@ function PositionRing({ media }: { media: Media }): ReactElement {
   return <ProgressRing size={RING_SIZE} progress={durationMs > 0 ? positionMs / durationMs : 1} />;
 }
 
+function getSubtitle(media: Media, { status, streamTitle }: PlayerState): string {
+  if (status === 'error') return 'Couldn’t play';
+  if (status === 'loading' && media.kind === 'station') return 'Connecting…';
+  return getMediaSubtitle(media, streamTitle);
+}
+
 function MediaSummary({ media }: { media: Media }): ReactElement {
-  const streamTitle = useStoreState('playerStore', (state) => state.streamTitle);
+  const subtitle = useStoreState('playerStore', (state) => getSubtitle(media, state));
   const hasFailed = useStoreState('playerStore', (state) => state.status === 'error');
   const title = getMediaTitle(media);
-  const subtitle = hasFailed ? 'Couldn’t play' : getMediaSubtitle(media, streamTitle);
   return (
     <Touchable
       aria-label={`Open Now Playing: ${title}, ${subtitle}`}

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { LyricsButton } from '@/components/lyrics/lyrics-button';
 import { LyricsView } from '@/components/lyrics/lyrics-view';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { closeScreen } from '@/components/ui/navigation';
 import { OverlayScreen } from '@/components/ui/overlay-screen';
 import type { Media } from '@/domain/media';
 import { useStoreState } from '@/hooks/use-app';
@@ -49,7 +51,9 @@ export function PlayerScreen(): ReactElement {
           graphic="musical-notes-outline"
           title="Nothing is playing"
           message="Choose a song or a station to start the queue."
-        />
+        >
+          <Button variant="secondary" label="Go back" onPress={closeScreen} />
+        </EmptyState>
       </OverlayScreen>
     );
   }

@@ -5,12 +5,13 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { IconButton, type IconButtonProps } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
+import { getPreviousIndex } from '@/domain/queue/queue';
 import { useStores, useStoreState } from '@/hooks/use-app';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { hasNextItem, isPlaybackActive } from '@/stores/player/player-state';
 import { RADII } from '@/styles/metrics';
 
-const SKIP_ICON_SIZE = 32;
+const SKIP_ICON_SIZE = 34;
 const PLAY_ICON_SIZE = 36;
 const PLAY_BUTTON_SIZE = 76;
 // A local file loads faster than this, and a spinner for it would only flicker.
@@ -77,6 +78,9 @@ const REPEAT_MARKERS = { off: null, all: '•', one: '1' };
 export function TransportRow({ hasModeButtons }: { hasModeButtons: boolean }): ReactElement {
   const styles = useStyles();
   const player = useStoreState('playerStore', (state) => state);
+  // The first track restarts, but a station has no beginning.
+  const canSkipBack =
+    player.currentMedia?.kind === 'track' || getPreviousIndex(player, player.repeat) !== null;
   return (
     <View style={styles.row}>
       {hasModeButtons && (
@@ -92,6 +96,7 @@ export function TransportRow({ hasModeButtons }: { hasModeButtons: boolean }): R
           icon="play-skip-back"
           iconSize={SKIP_ICON_SIZE}
           label="Previous"
+          disabled={!canSkipBack}
           onPress={() => void player.skipToPrevious()}
         />
         <PlayPauseButton />

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { ThemeContext } from '@/providers/theme-context';
 import { ARTWORK_THEME } from '@/styles/colors';
-import { INSETS, RADII } from '@/styles/metrics';
+import { COMPACT_FONT_SCALE, INSETS, RADII } from '@/styles/metrics';
 import { PREMIUM_SKY_GRADIENT } from '@/styles/premium';
 
 import { PremiumIllustration } from './premium-illustration';
@@ -23,10 +23,12 @@ export function PremiumHero({ title, message }: { title: string; message: string
         <View style={StyleSheet.absoluteFill}>
           <PremiumIllustration />
         </View>
-        <AppText variant="title" style={styles.text}>
+        <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.text}>
           {title}
         </AppText>
-        <AppText style={styles.text}>{message}</AppText>
+        <AppText maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.text}>
+          {message}
+        </AppText>
       </LinearGradient>
     </ThemeContext>
   );

@@ -50,7 +50,7 @@ export function CustomStationSheet(): ReactElement {
     stationStore.getState();
   const { name, streamUrl } =
     favourites.find((station) => station.stationId === stationId) ?? customStationDraft;
-  const { control, getValues, handleSubmit, reset, setError, setFocus } =
+  const { control, formState, getValues, handleSubmit, reset, setError, setFocus } =
     useForm<CustomStationInput>({
       resolver: zodResolver(customStationSchema),
       defaultValues: { name, streamUrl },
@@ -75,6 +75,7 @@ export function CustomStationSheet(): ReactElement {
     <Sheet
       title={isNew ? 'Add station' : 'Edit station'}
       closeLabel="Cancel"
+      hasUnsavedInput={!isNew && formState.isDirty}
       footer={<Button label="Save" onPress={submitForm} />}
     >
       <SheetScrollView>

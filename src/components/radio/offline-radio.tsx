@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SearchField } from '@/components/ui/search-field';
@@ -36,21 +37,15 @@ function NoConnectionCard(): ReactElement {
           </AppText>
         </View>
       </View>
-      <View style={styles.buttons}>
-        <Button
-          isCompact
-          label="Try again"
-          style={styles.button}
-          onPress={() => void checkConnection()}
-        />
+      <ButtonRow>
+        <Button isCompact label="Retry" onPress={() => void checkConnection()} />
         <Button
           isCompact
           variant="secondary"
           label="Open Library"
-          style={styles.button}
           onPress={() => router.navigate('/')}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
@@ -108,6 +103,4 @@ const styles = StyleSheet.create({
   },
   notice: { flexDirection: 'row', gap: GAPS.grid },
   text: { flex: 1, gap: 2 },
-  buttons: { flexDirection: 'row', gap: GAPS.chip },
-  button: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { TabScreen } from '@/components/ui/tab-screen';
 import { EMPTY_STATION_SEARCH, MAX_STATION_QUERY_LENGTH } from '@/domain/radio/station-search';
 import { formatCount } from '@/domain/text/format';
 import { useStores, useStoreState } from '@/hooks/use-app';
+import { useBackButton } from '@/hooks/use-back-button';
 import { isShowingResults } from '@/stores/radio/station-search-store';
 
 import { OfflineRadio } from './offline-radio';
@@ -31,7 +32,9 @@ function StationSearchField(): ReactElement {
 }
 
 function OnlineRadio(): ReactElement {
+  const { showFavourites } = useStores().stationSearchStore.getState();
   const showsResults = useStoreState('stationSearchStore', isShowingResults);
+  useBackButton(showsResults ? showFavourites : null);
   return (
     <>
       <StationSearchField />

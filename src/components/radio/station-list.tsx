@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, useRef } from 'react';
 
 import type { Station } from '@/domain/station';
 import { useBarLayout } from '@/hooks/use-bar-layout';
@@ -23,9 +24,12 @@ type StationListProps = StationRowsProps &
 export function StationList({ stations, origin, ...listProps }: StationListProps): ReactElement {
   const playFromIndex = usePlayStations(stations, origin);
   const { contentPadding } = useBarLayout();
+  const listRef = useRef<FlashListRef<Station>>(null);
+  useScrollToTop(listRef);
   return (
     <FlashList
       {...listProps}
+      ref={listRef}
       data={stations}
       keyExtractor={({ stationId }) => stationId}
       renderItem={({ item, index }) => (

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { Keyboard } from 'react-native';
 import * as z from 'zod';
 
 import type { StationFilterName } from '@/domain/radio/station-search';
@@ -14,11 +13,9 @@ export const stationMenuParamsSchema = z.object({
 });
 
 export function openStationMenu(station: Station): void {
-  Keyboard.dismiss();
   router.push({ pathname: '/station-menu', params: { station: JSON.stringify(station) } });
 }
 
 export function openStationFilter(filter: StationFilterName): void {
-  Keyboard.dismiss();
   router.push({ pathname: '/station-filter', params: { filter } });
 }

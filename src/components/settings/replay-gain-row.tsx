@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { CardRow } from '@/components/ui/card-row';
 import type { ChoiceOption } from '@/components/ui/chip-group';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SegmentedRow } from '@/components/ui/segmented-row';
 import type { ReplayGainMode } from '@/domain/playback/replay-gain';
 import { useStoreState } from '@/hooks/use-app';
-import { GAPS } from '@/styles/metrics';
 
 const MODE_OPTIONS: ChoiceOption<ReplayGainMode>[] = [
   { value: 'off', label: 'Off' },
@@ -23,25 +20,13 @@ const MODE_DESCRIPTIONS: Record<ReplayGainMode, string> = {
 export function ReplayGainRow(): ReactElement {
   const { replayGainMode, updateSettings } = useStoreState('settingsStore', (state) => state);
   return (
-    <View style={styles.row}>
-      <CardRow
-        icon="volume-medium-outline"
-        title="ReplayGain"
-        subtitle={MODE_DESCRIPTIONS[replayGainMode]}
-      />
-      <View style={styles.control}>
-        <SegmentedControl
-          label="ReplayGain"
-          options={MODE_OPTIONS}
-          selectedValue={replayGainMode}
-          onSelect={(mode) => updateSettings({ replayGainMode: mode })}
-        />
-      </View>
-    </View>
+    <SegmentedRow
+      icon="volume-medium-outline"
+      label="ReplayGain"
+      subtitle={MODE_DESCRIPTIONS[replayGainMode]}
+      options={MODE_OPTIONS}
+      selectedValue={replayGainMode}
+      onSelect={(mode) => updateSettings({ replayGainMode: mode })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingTop: 6, paddingBottom: GAPS.grid },
-  control: { alignItems: 'flex-start', paddingTop: 2, paddingLeft: 48 },
-});

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { CardRow } from '@/components/ui/card-row';
 import type { ChoiceOption } from '@/components/ui/chip-group';
-import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SegmentedRow } from '@/components/ui/segmented-row';
 import { useStoreState } from '@/hooks/use-app';
 import type { Settings } from '@/stores/settings/settings-store';
 
@@ -15,17 +14,12 @@ const THEME_OPTIONS: ChoiceOption<Settings['themePreference']>[] = [
 export function ThemeRow(): ReactElement {
   const { themePreference, updateSettings } = useStoreState('settingsStore', (state) => state);
   return (
-    <CardRow
+    <SegmentedRow
       icon="contrast"
-      title="Theme"
-      trailing={
-        <SegmentedControl
-          label="Theme"
-          options={THEME_OPTIONS}
-          selectedValue={themePreference}
-          onSelect={(value) => updateSettings({ themePreference: value })}
-        />
-      }
+      label="Theme"
+      options={THEME_OPTIONS}
+      selectedValue={themePreference}
+      onSelect={(value) => updateSettings({ themePreference: value })}
     />
   );
 }

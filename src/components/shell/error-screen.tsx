@@ -13,7 +13,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
       title="Something went wrong"
       message="This screen couldn’t be shown. Your music and your alarm aren’t affected."
     >
-      <Button icon="refresh" label="Try again" onPress={() => void retry()} />
+      <Button icon="refresh" label="Retry" onPress={() => void retry()} />
       <Button variant="secondary" label="Go back" onPress={closeScreen} />
     </NoticeScreen>
   );

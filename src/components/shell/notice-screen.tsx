@@ -1,9 +1,10 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { SunIllustration } from '@/components/ui/sun-illustration';
-import { createStylesHook } from '@/hooks/use-theme';
+import { createStylesHook, useTheme } from '@/hooks/use-theme';
 
 interface NoticeScreenProps {
   title: string;
@@ -14,8 +15,10 @@ interface NoticeScreenProps {
 /** A full-screen message that needs no store, for when the app or a route cannot be shown. */
 export function NoticeScreen(props: NoticeScreenProps): ReactElement {
   const styles = useStyles();
+  const { isDark } = useTheme();
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
       <EmptyState graphic={<SunIllustration />} {...props} />
     </ScrollView>
   );
@@ -23,5 +26,6 @@ export function NoticeScreen(props: NoticeScreenProps): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
-  content: { flexGrow: 1 },
+  // Clears the system bars. A failed launch has no safe-area provider.
+  content: { flexGrow: 1, paddingVertical: 44 },
 }));

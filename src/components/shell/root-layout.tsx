@@ -17,6 +17,7 @@ import { ThemeContext } from '@/providers/theme-context';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '@/styles/colors';
 
 import { ErrorScreen } from './error-screen';
+import { ToastTimer } from './toast-timer';
 
 /** A route's group decides how it is presented: (sheets) and (overlays) cover the tabs. */
 function getScreenOptions(
@@ -53,6 +54,7 @@ export function RootLayout(): ReactElement {
             screenOptions={({ route }) => getScreenOptions(route.name, isMotionReduced)}
           />
           <RingingPresenter />
+<ToastTimer />
         </ThemeProvider>
       </ThemeContext>
     </GestureHandlerRootView>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { Chip } from '@/components/ui/chip';
 import { triggerHaptic } from '@/components/ui/haptics';
 import { Sheet, SheetScrollView } from '@/components/ui/sheet';
@@ -72,19 +73,18 @@ export function SleepSheet(): ReactElement {
   }
 
   const footer = (
-    <View style={styles.buttons}>
+    <ButtonRow>
       {enabled && (
-        <Button variant="secondary" label="Turn off" onPress={cancelTimer} style={styles.button} />
+        <Button variant="secondary" label="Turn off" onPress={cancelTimer} />
       )}
       {!isCountingDown && (
         <Button
           icon="moon"
           label={enabled ? 'Restart' : 'Start'}
           onPress={handleStart}
-          style={styles.button}
         />
       )}
-    </View>
+    </ButtonRow>
   );
   return (
     <Sheet title="Sleep timer" footer={footer}>
@@ -110,6 +110,4 @@ const styles = StyleSheet.create({
   endTime: { textAlign: 'center' },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: GAPS.chip, marginVertical: 6 },
   preset: { flexGrow: 1, minHeight: 40, paddingHorizontal: 6 },
-  buttons: { flexDirection: 'row', gap: GAPS.tile },
-  button: { flex: 1 },
 });

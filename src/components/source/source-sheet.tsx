@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { closeScreen } from '@/components/ui/navigation';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
+import { SkeletonRow } from '@/components/ui/skeleton-rows';
 import { BUILT_IN_PLAYLIST_IDS } from '@/domain/playlists/playlist';
 import { getSourceKey, type SourceReference } from '@/domain/source-reference';
 import type { Station } from '@/domain/station';
@@ -57,6 +58,7 @@ function SourceOption({
     closeScreen();
   }
 
+  if (name === '') return <SkeletonRow />;
   return (
     <ListRow
       role="radio"

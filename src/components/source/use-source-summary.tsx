@@ -9,6 +9,7 @@ import { formatTrackTotals } from '@/domain/text/format';
 import { useStores } from '@/hooks/use-app';
 
 export interface SourceSummary {
+  /** Empty while a playlist loads. */
   name: string;
   details: string;
   cover: ReactElement;
@@ -32,5 +33,5 @@ export function useSourceSummary(
   }
   const cover = <Cover artworkPaths={playlist?.artworkPaths ?? []} {...coverProps} />;
   if (playlist) return { name: playlist.name, details: formatTrackTotals(playlist), cover };
-  return { name: playlist === null ? 'Deleted playlist' : 'Playlist', details: '', cover };
+  return { name: playlist === null ? 'Deleted playlist' : '', details: '', cover };
 }

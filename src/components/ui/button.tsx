@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/hooks/use-theme';
 import type { ColorName } from '@/styles/colors';
-import { RADII, SIZES } from '@/styles/metrics';
+import { COMPACT_FONT_SCALE, LABEL_FONT_SCALE, RADII, SIZES } from '@/styles/metrics';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
@@ -55,7 +55,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {icon && !isBusy && <Icon name={icon} size={isCompact ? 18 : 20} color={content} />}
-      <AppText variant={isCompact ? 'label' : 'button'} color={content} style={styles.label}>
+      <AppText
+        variant={isCompact ? 'label' : 'button'}
+        color={content}
+        maxFontSizeMultiplier={variant === 'header' ? COMPACT_FONT_SCALE : LABEL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -73,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.capsule,
   },
   compact: { minHeight: SIZES.touchTarget, gap: 4, paddingHorizontal: 14 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, paddingVertical: 6, textAlign: 'center' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { GAPS, INSETS, SIZES } from '@/styles/metrics';
 
 import { AppText } from './app-text';
@@ -25,18 +26,20 @@ export function CardRow({
   ...touchableProps
 }: CardRowProps): ReactElement {
   const isPressable = Boolean(touchableProps.onPress);
+  const isValueBelow = useHasLargeText();
   const content = (
     <>
       {icon && <Icon name={icon} color="accentFill" />}
       <View style={styles.text}>
-        <AppText variant="callout">{title}</AppText>
+        <AppText variant={icon ? 'callout' : 'rowTitle'}>{title}</AppText>
         {subtitle ? (
           <AppText variant="subtitle" color="secondaryText">
             {subtitle}
           </AppText>
         ) : null}
+        {value && isValueBelow ? <AppText color="secondaryText">{value}</AppText> : null}
       </View>
-      {value ? (
+      {value && !isValueBelow ? (
         <AppText color="secondaryText" numberOfLines={1} style={styles.value}>
           {value}
         </AppText>

@@ -6,6 +6,9 @@ import { GAPS, INSETS } from '@/styles/metrics';
 
 import { Chip, type ChipProps } from './chip';
 
+/** A shorter scroll would only take the first chip out of line with the screen's inset. */
+const MIN_SCROLL_X = 40;
+
 export interface ChoiceOption<Value> {
   value: Value;
   label: string;
@@ -33,8 +36,8 @@ export function ChipGroup<Value extends string>({
   const revealSelectedChip = useCallback(() => {
     const layout = chipLayouts.current.get(selectedValue);
     if (!layout) return;
-    const x = Math.max(0, layout.x + (layout.width - width) / 2);
-    scrollViewRef.current?.scrollTo({ x, animated });
+    const centeredX = layout.x + (layout.width - width) / 2;
+    scrollViewRef.current?.scrollTo({ x: centeredX < MIN_SCROLL_X ? 0 : centeredX, animated });
   }, [selectedValue, width, animated]);
 
   useEffect(revealSelectedChip, [revealSelectedChip]);

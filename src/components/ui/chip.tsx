@@ -51,6 +51,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     gap: 5,
     paddingHorizontal: 13,
+    paddingVertical: 4,
     borderRadius: RADII.capsule,
     backgroundColor: colors.controlBackground,
   },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { GAPS, INSETS, RADII } from '@/styles/metrics';
+import { GAPS, INSETS, LABEL_FONT_SCALE, RADII } from '@/styles/metrics';
 
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -32,7 +32,12 @@ export function EmptyState({
       ) : (
         graphic
       )}
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={LABEL_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <AppText variant="callout" color="secondaryText" style={styles.message}>

@@ -20,12 +20,15 @@ export interface ListRowProps extends Omit<TouchableProps, 'style'> {
   trailing?: ReactNode;
   /** Marks the row that is playing. */
   isHighlighted?: boolean;
+  /** Continues long text on further lines instead of truncating it. */
+  isMultiline?: boolean;
 }
 
 export function ListRow({
   title,
   subtitle,
   isHighlighted = false,
+  isMultiline = false,
   titleColor = isHighlighted ? 'accentText' : 'primaryText',
   subtitleColor = 'secondaryText',
   leading,
@@ -35,18 +38,19 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const contentStyle = [styles.content, !trailing && styles.contentWithoutTrailing];
+  const lineCount = isMultiline ? undefined : 1;
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="rowTitle" color={titleColor} numberOfLines={1}>
+        <AppText variant="rowTitle" color={titleColor} numberOfLines={lineCount}>
           {title}
         </AppText>
         {subtitle ? (
           <AppText
             variant="subtitle"
             color={subtitleColor}
-            numberOfLines={touchableProps.onPress ? 1 : undefined}
+            numberOfLines={touchableProps.onPress ? lineCount : undefined}
           >
             {subtitle}
           </AppText>

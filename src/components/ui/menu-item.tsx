@@ -31,6 +31,7 @@ export function MenuItem({
       aria-checked={isChecked}
       aria-label={label}
       accessibilityHint={description}
+      isMultiline
       title={label}
       subtitle={description}
       titleColor={isDestructive ? 'errorText' : 'primaryText'}

@@ -39,6 +39,7 @@ export function NameSheet({
     <Sheet
       title={title}
       closeLabel="Cancel"
+      hasUnsavedInput={name !== initialName}
       footer={
         <Button label={submitLabel} isBusy={isSubmitting} onPress={() => void submitName()} />
       }

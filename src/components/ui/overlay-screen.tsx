@@ -9,6 +9,7 @@ import { ThemeContext } from '@/providers/theme-context';
 import { ARTWORK_THEME, type Theme } from '@/styles/colors';
 import { GAPS } from '@/styles/metrics';
 
+import { EntryTouchBlocker } from './entry-touch-blocker';
 import { closeScreen } from './navigation';
 import { ToastHost } from './toast-host';
 import { useDismissGesture } from './use-dismiss-gesture';
@@ -53,10 +54,11 @@ export function OverlayScreen({
           >
             {backdrop}
             {children}
+            <ToastHost bottomOffset={toastOffset} />
           </Animated.View>
         </GestureDetector>
-        <ToastHost bottomOffset={toastOffset} />
       </ThemeContext>
+      <EntryTouchBlocker />
     </GestureHandlerRootView>
   );
 }

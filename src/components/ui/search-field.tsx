@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { useBackButton } from '@/hooks/use-back-button';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
-import { INSETS, RADII, SIZES } from '@/styles/metrics';
+import { COMPACT_FONT_SCALE, INSETS, RADII, SIZES } from '@/styles/metrics';
 import { INPUT_TEXT_STYLE } from '@/styles/typography';
 
 import { Icon } from './icon';
@@ -18,14 +20,23 @@ interface SearchFieldProps extends TextInputProps {
 export function SearchField({ label, ...props }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  const clearText = props.value === '' ? null : () => props.onChangeText('');
+
+  useBackButton(clearText);
+  // The keyboard would stay above a sheet that is opened from the results.
+  useFocusEffect(useCallback(() => () => inputRef.current?.blur(), []));
+
   return (
     <View style={styles.field}>
       <Icon name="search" size={18} color="secondaryText" />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={label}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         returnKeyType="search"
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.secondaryText}
@@ -33,13 +44,13 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactElement
         style={styles.input}
         {...props}
       />
-      {props.value !== '' && (
+      {clearText && (
         <IconButton
           icon="close-circle"
           iconSize={18}
           color="secondaryText"
           label="Clear search"
-          onPress={() => props.onChangeText('')}
+          onPress={clearText}
         />
       )}
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { INSETS, SIZES } from '@/styles/metrics';
+import { INSETS, LABEL_FONT_SCALE, SIZES } from '@/styles/metrics';
 
 import { AppText } from './app-text';
 import { TextButton } from './text-button';
@@ -17,7 +17,7 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="heading" maxFontSizeMultiplier={LABEL_FONT_SCALE}>
           {title}
         </AppText>
         {detail ? (

@@ -8,7 +8,7 @@ import { AppText } from './app-text';
 import type { ChoiceOption } from './chip-group';
 import { Touchable } from './touchable';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   label: string;
   options: readonly ChoiceOption<Value>[];
   selectedValue: Value;

@@ -1,13 +1,16 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, ScrollView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '@/hooks/use-back-button';
 import { createStylesHook } from '@/hooks/use-theme';
-import { GAPS, INSETS, RADII, SIZES } from '@/styles/metrics';
+import { COMPACT_FONT_SCALE, GAPS, INSETS, RADII } from '@/styles/metrics';
 
 import { AppText } from './app-text';
+import { DiscardPrompt } from './discard-prompt';
+import { EntryTouchBlocker } from './entry-touch-blocker';
 import { closeScreen } from './navigation';
 import { TextButton } from './text-button';
 import { ToastHost } from './toast-host';
@@ -15,15 +18,44 @@ import { SLIDE_TIMING, useDismissGesture } from './use-dismiss-gesture';
 
 const ENTRY_OFFSET = 160;
 const TOP_GAP = 7;
+/** A toast appears above a sheet that leaves this much space, and otherwise over its content. */
+const MIN_TOAST_SPACE = 90;
 
-interface SheetProps {
+/** How far the scrolling content may extend beneath the home indicator. */
+const ScrollInsetContext = createContext(0);
+
+interface SheetHeaderProps {
   title: string;
   /** The label of the header button that closes the sheet. Null omits the button. */
   closeLabel?: string | null;
   /** A button before the one that closes the sheet. */
   headerAction?: ReactNode;
+}
+
+function SheetHeader({ title, closeLabel = 'Done', headerAction }: SheetHeaderProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <AppText
+        role="heading"
+        variant="sheetTitle"
+        numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {headerAction}
+      {closeLabel !== null && <TextButton label={closeLabel} onPress={closeScreen} />}
+    </View>
+  );
+}
+
+interface SheetProps extends SheetHeaderProps {
   /** By default the sheet is as tall as its content. A virtualized list needs the full height. */
   isFullHeight?: boolean;
+  /** Makes a tap outside, a drag down and Android's Back button ask before they close the sheet. */
+  hasUnsavedInput?: boolean;
   /** Buttons that stay below the scrolling content. */
   footer?: ReactNode;
   /** A SheetScrollView or a list. */
@@ -32,58 +64,71 @@ interface SheetProps {
 
 /** The frame of every route in app/(sheets). Only its header drags it, so controls never do. */
 export function Sheet({
-  title,
-  closeLabel = 'Done',
-  headerAction,
   isFullHeight,
+  hasUnsavedInput,
   footer,
   children,
+  ...headerProps
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, INSETS.card);
+  const [hasToastSpace, setHasToastSpace] = useState(!isFullHeight);
+  const [isPromptShown, setIsPromptShown] = useState(false);
+  const showPrompt = hasUnsavedInput ? () => setIsPromptShown(true) : null;
   const offsetY = useSharedValue(ENTRY_OFFSET);
-  const dismissGesture = useDismissGesture(offsetY);
+  const dismissGesture = useDismissGesture(offsetY, showPrompt);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  const heightStyle = isFullHeight ? styles.fullHeight : styles.contentHeight;
+  const shownFooter = isPromptShown ? (
+    <DiscardPrompt onKeep={() => setIsPromptShown(false)} />
+  ) : (
+    footer
+  );
 
   useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
+  useBackButton(showPrompt);
 
   return (
     <GestureHandlerRootView>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={closeScreen}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
+      <Pressable aria-hidden tabIndex={-1} onPress={showPrompt ?? closeScreen} style={styles.scrim} />
       <KeyboardAvoidingView
+        role="dialog"
+        aria-modal
+        aria-label={headerProps.title}
+        onAccessibilityEscape={showPrompt ?? closeScreen}
         behavior="padding"
+        // The keyboard covers the home indicator, so the padding for that may lie beneath it.
+        keyboardVerticalOffset={INSETS.card - paddingBottom}
         style={[styles.container, { paddingTop: insets.top + TOP_GAP }]}
       >
-        <Animated.View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={closeScreen}
-          style={[styles.panel, isFullHeight && styles.fullHeight, { paddingBottom }, slideStyle]}
-        >
+        {!isFullHeight && (
+          <View
+            onLayout={(event) =>
+              setHasToastSpace(event.nativeEvent.layout.height > MIN_TOAST_SPACE)
+            }
+            style={styles.container}
+          >
+            {hasToastSpace && <ToastHost bottomOffset={GAPS.row} />}
+          </View>
+        )}
+        <Animated.View style={[styles.panel, heightStyle, { paddingBottom }, slideStyle]}>
           <GestureDetector gesture={dismissGesture}>
             <View>
               <View style={styles.grabber} />
-              <View style={styles.header}>
-                <AppText role="heading" variant="sheetTitle" numberOfLines={2} style={styles.title}>
-                  {title}
-                </AppText>
-                {headerAction}
-                {closeLabel !== null && <TextButton label={closeLabel} onPress={closeScreen} />}
-              </View>
+              <SheetHeader {...headerProps} />
             </View>
           </GestureDetector>
-          {children}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <View style={heightStyle}>
+            <ScrollInsetContext value={shownFooter ? 0 : paddingBottom}>
+              {children}
+            </ScrollInsetContext>
+            {!hasToastSpace && <ToastHost bottomOffset={0} />}
+          </View>
+          {shownFooter && <View style={styles.footer}>{shownFooter}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastHost bottomOffset={paddingBottom + GAPS.row + (footer ? SIZES.button : 0)} />
+      <EntryTouchBlocker />
     </GestureHandlerRootView>
   );
 }
@@ -100,11 +145,13 @@ export function SheetScrollView({
   children,
 }: SheetScrollViewProps): ReactElement {
   const styles = useStyles();
+  const bottomInset = use(ScrollInsetContext);
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={hasInsets && styles.scrollContent}
+      style={{ marginBottom: -bottomInset }}
+      contentContainerStyle={[hasInsets && styles.scrollContent, { paddingBottom: bottomInset }]}
     >
       {children}
     </ScrollView>
@@ -112,16 +159,16 @@ export function SheetScrollView({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  scrim: { backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  container: { flex: 1, pointerEvents: 'box-none' },
   panel: {
-    flexShrink: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.sheetBackground,
     boxShadow: `0 -1px 0 ${colors.border}`,
   },
   fullHeight: { flex: 1 },
+  contentHeight: { flexShrink: 1 },
   grabber: {
     alignSelf: 'center',
     width: 38,

@@ -34,8 +34,8 @@ export function SwipeToRemove({ isEnabled, onRemove, children }: SwipeToRemovePr
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offsetX.set(Math.min(0, translationX)))
-    .onEnd(({ translationX }) => {
-      const shouldRemove = translationX < -REMOVE_DISTANCE;
+    .onEnd(({ translationX }, isReleased) => {
+      const shouldRemove = isReleased && translationX < -REMOVE_DISTANCE;
       offsetX.set(withTiming(shouldRemove ? -width : 0));
       if (shouldRemove) scheduleOnRN(onRemove);
     });

@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -46,7 +47,8 @@ export function TabScreen({
           role="heading"
           variant={hasBackButton ? 'title' : 'largeTitle'}
           numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={hasBackButton ? COMPACT_FONT_SCALE : 1}
           style={styles.title}
         >
           {title}
@@ -66,8 +68,12 @@ interface TabScrollViewProps {
 /** Scrolls content that is not a virtualized list, and keeps it clear of the floating bars. */
 export function TabScrollView({ contentStyle, children }: TabScrollViewProps): ReactElement {
   const { contentPadding } = useBarLayout();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
   return (
     <ScrollView
+      ref={scrollViewRef}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[{ flexGrow: 1, paddingBottom: contentPadding }, contentStyle]}
     >

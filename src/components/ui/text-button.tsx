@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SIZES } from '@/styles/metrics';
+import { LABEL_FONT_SCALE, SIZES } from '@/styles/metrics';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
+
+const HIT_SLOP = { left: 10, right: 10 };
 
 interface TextButtonProps extends TouchableProps {
   label: string;
@@ -21,9 +23,13 @@ export function TextButton({
   ...props
 }: TextButtonProps): ReactElement {
   return (
-    <Touchable hitSlop={8} {...props} style={[styles.button, style]}>
+    <Touchable hitSlop={HIT_SLOP} {...props} style={[styles.button, style]}>
       {icon && <Icon name={icon} size={18} color="accentText" />}
-      <AppText variant={isCompact ? 'label' : 'rowTitle'} color="accentText">
+      <AppText
+        variant={isCompact ? 'label' : 'rowTitle'}
+        color="accentText"
+        maxFontSizeMultiplier={LABEL_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Keyboard, Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { RADII, SIZES } from '@/styles/metrics';
@@ -22,11 +22,14 @@ export function TextField({
   icon,
   errorMessage,
   trailing,
+  autoFocus,
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // Android reports only a keyboard that opens, so a sheet would stay under one that is already open.
+  const canAutoFocus = Platform.OS !== 'android' || !Keyboard.isVisible();
   return (
     <View style={styles.container}>
       <AppText aria-hidden variant="label" color="secondaryText">
@@ -38,6 +41,7 @@ export function TextField({
         {icon && <Icon name={icon} color="secondaryText" />}
         <TextInput
           aria-label={label}
+          autoFocus={autoFocus && canAutoFocus}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.tertiaryText}
           selectionColor={colors.accentFill}

@@ -1,33 +1,23 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useStores, useStoreState } from '@/hooks/use-app';
 import { createStylesHook, useTheme } from '@/hooks/use-theme';
 import { ThemeContext } from '@/providers/theme-context';
 import type { Toast } from '@/stores/toast/toast-store';
 import { DARK_THEME, LIGHT_THEME } from '@/styles/colors';
-import { INSETS, RADII, SIZES } from '@/styles/metrics';
+import { INSETS, LABEL_FONT_SCALE, RADII, SIZES } from '@/styles/metrics';
 
 import { AppText } from './app-text';
 import { Icon } from './icon';
 import { TextButton } from './text-button';
-
-const SHORT_DISPLAY_MS = 3000;
-const LONG_DISPLAY_MS = 6000;
 
 function ToastCapsule({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const { dismissToast } = useStores().toastStore.getState();
   const { message, tone, action } = toast;
   const isError = tone === 'error';
-  const displayMs = isError || action ? LONG_DISPLAY_MS : SHORT_DISPLAY_MS;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(dismissToast, displayMs);
-    return () => clearTimeout(timer);
-  }, [message, displayMs, dismissToast]);
 
   function handleActionPress(): void {
     dismissToast();
@@ -41,7 +31,7 @@ function ToastCapsule({ toast }: { toast: Toast }): ReactElement {
         size={22}
         color={isError ? 'errorText' : 'successText'}
       />
-      <AppText variant="label" style={styles.message}>
+      <AppText variant="label" maxFontSizeMultiplier={LABEL_FONT_SCALE} style={styles.message}>
         {message}
       </AppText>
       {action && <TextButton isCompact label={action.label} onPress={handleActionPress} />}

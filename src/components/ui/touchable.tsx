@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import {
   Pressable,
@@ -48,12 +49,20 @@ function getLongPressProps({ label, onPress }: LabelledAction): PressableProps {
 }
 
 /** The base of every control: a button that shrinks while it is pressed. */
-export function Touchable({ style, longPressAction, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  longPressAction,
+  onPress,
+  ...props
+}: TouchableProps): ReactElement {
+  const navigation = useNavigation();
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
     <AnimatedPressable
       role="button"
+      // Otherwise a double tap opens a sheet twice, or closes two.
+      onPress={(event) => navigation.isFocused() && onPress?.(event)}
       onPressIn={() => scale.set(withTiming(PRESSED_SCALE, PRESS_TIMING))}
       onPressOut={() => scale.set(withSpring(1, RELEASE_SPRING))}
       {...(longPressAction && getLongPressProps(longPressAction))}

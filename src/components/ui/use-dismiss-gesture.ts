@@ -11,16 +11,23 @@ const DISMISS_VELOCITY = 800;
 
 export const SLIDE_TIMING = { duration: 220 };
 
-/** Returns a downward drag that moves `offsetY` and, if it is long or fast, closes the screen. */
-export function useDismissGesture(offsetY: SharedValue<number>): PanGesture {
+/**
+ * Returns a downward drag that moves `offsetY` and, if it is long or fast, closes the screen.
+ * With `showPrompt`, the screen slides back and that function is called instead.
+ */
+export function useDismissGesture(
+  offsetY: SharedValue<number>,
+  showPrompt?: (() => void) | null,
+): PanGesture {
   const { height } = useWindowDimensions();
   return Gesture.Pan()
     .activeOffsetY(ACTIVATION_DISTANCE)
     .failOffsetX([-2 * ACTIVATION_DISTANCE, 2 * ACTIVATION_DISTANCE])
     .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      const shouldDismiss = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
-      offsetY.set(withTiming(shouldDismiss ? height : 0, SLIDE_TIMING));
-      if (shouldDismiss) scheduleOnRN(closeScreen);
+    .onEnd(({ translationY, velocityY }, isReleased) => {
+      const shouldDismiss =
+        isReleased && (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY);
+      offsetY.set(withTiming(shouldDismiss && !showPrompt ? height : 0, SLIDE_TIMING));
+      if (shouldDismiss) scheduleOnRN(showPrompt ?? closeScreen);
     });
 }

@@ -10,8 +10,8 @@ const LONG_PRESS_MS = 700;
 
 /** Drags a finger from the centre of `locator` with real touch events, after holding for `holdMs`. */
 export async function dragTouch(locator: Locator, { deltaX = 0, deltaY = 0, holdMs = 0 }) {
-  // Waits until the element is visible and no longer moving.
-  await locator.scrollIntoViewIfNeeded();
+  // Waits until the element is visible, uncovered and no longer moving.
+  await locator.hover({ trial: true });
   const box = (await locator.boundingBox())!;
   const session = await getEmulationSession(locator.page());
   const getPoint = (progress: number) => ({
