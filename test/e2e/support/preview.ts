@@ -4,7 +4,9 @@ import { setOnline } from './connection';
 
 /** Fails a test whose page throws, or logs an error or a warning. */
 export const test = baseTest.extend({
-  async page({ page }, runTest) {
+  expectedConsoleText: [null, { option: true }],
+
+  async page({ page, expectedConsoleText }, runTest) {
     const messages: string[] = [];
     page.on('pageerror', (error) => messages.push(error.message));
     page.on('console', (message) => {
@@ -13,7 +15,7 @@ export const test = baseTest.extend({
       if (['error', 'warning'].includes(message.type())) messages.push(message.text());
     });
     await runTest(page);
-    expect(messages).toEqual([]);
+    expect(messages.filter((message) => !expectedConsoleText?.test(message))).toEqual([]);
   },
 });
 
