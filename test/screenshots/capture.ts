@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { getEmulationSession } from '@test/e2e/support/connection';
 import { test as previewTest } from '@test/e2e/support/preview';
@@ -31,6 +31,17 @@ export async function captureScreen(page: Page, name: string) {
   await expect.poll(isScreenStable, { intervals: [150] }).toBe(true);
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeFileSync(join(OUTPUT_DIRECTORY, `${name}-${test.info().project.name}.png`), image);
+}
+
+/** Scrolls the list in the middle of the screen until `lastRow` exists and the list can go no further. */
+export async function scrollToEnd(lastRow: Locator) {
+  const { mouse } = lastRow.page();
+  await mouse.move(180, 400);
+  await expect(async () => {
+    await mouse.wheel(0, 100_000);
+    await expect(lastRow).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await mouse.wheel(0, 100_000);
 }
 
 /** Shows a playing track at a fixed position, so that the screen can stop changing. */

@@ -26,7 +26,9 @@ test('no playlists', async ({ page }) => {
   await page.getByRole('textbox').fill('favourites');
   await getButton(page, 'Create playlist').tap();
   await captureScreen(page, 'playlist-name-error');
-  await getButton(page, 'Cancel').tap();
+  await page.touchscreen.tap(180, 100);
+  await captureScreen(page, 'playlist-name-discard');
+  await getButton(page, 'Discard').tap();
   await getButton(page, /^Favourites/).tap();
   await captureScreen(page, 'playlist-empty');
 
