@@ -31,7 +31,7 @@ export function createSearchIndex(ids: string[], text: string): SearchIndex {
 }
 
 /** Returns the folded words of `searchText`, longest first: that word matches the fewest lines. */
-function getSearchWords(searchText: string): string[] {
+export function getSearchWords(searchText: string): string[] {
   return sortBy(uniq(compact(foldSearchText(searchText).split(' '))), (word) => -word.length);
 }
 
