@@ -19,7 +19,10 @@ export interface TrackIndex {
   artistSortKey: string;
   albumSortKey: string;
   folderSortKey: string;
-  searchText: string;
+  /** The album and its artist. */
+  albumSearchText: string;
+  /** The title, and the artist unless `albumSearchText` has it. */
+  ownSearchText: string;
 }
 
 /** Numbered files keep the order that the user gave them; others follow their albums. */
@@ -35,6 +38,8 @@ function getFolderSortKey(track: Track): string {
 export function getTrackIndex(track: Track): TrackIndex {
   const artistId = getIdentityKey(getPrimaryArtist(track));
   const albumKey = getIdentityKey(track.album);
+  const albumArtist = track.albumArtist || track.artist;
+  const ownText = track.artist === albumArtist ? track.title : `${track.title} ${track.artist}`;
   return {
     artistId,
     genreId: getIdentityKey(track.genre),
@@ -43,9 +48,8 @@ export function getTrackIndex(track: Track): TrackIndex {
     artistSortKey: getSortKey(artistId),
     albumSortKey: getSortKey(albumKey),
     folderSortKey: getFolderSortKey(track),
-    searchText: foldSearchText(
-      [track.title, track.artist, track.album, track.albumArtist].join(' '),
-    ),
+    albumSearchText: foldSearchText(`${albumArtist} ${track.album}`),
+    ownSearchText: foldSearchText(ownText),
   };
 }
 

@@ -11,7 +11,13 @@ import type { CollectionContents } from '@/domain/library/collection';
 import { getTrackIndex } from '@/domain/library/track-index';
 import { NEW_TRACK_DEFAULTS, type Track } from '@/domain/track';
 import type { SqlExecutor } from '@/services/database/database';
-import { insertRows, JSON_VALUES, selectIds, selectJson } from '@/services/database/json-sql';
+import {
+  createInsertSource,
+  insertRows,
+  JSON_VALUES,
+  selectIds,
+  selectJson,
+} from '@/services/database/json-sql';
 import { TRACK_ORDERINGS } from '@/services/library/collection-sql';
 import { addOrphanCandidates } from '@/services/library/orphan-files';
 import { selectTracksWhere } from '@/services/library/track-repository';
@@ -24,21 +30,15 @@ export type DeviceTrackList = Pick<CollectionContents, 'trackIds' | 'initials'>;
 const RETAINED_COLUMNS = [...Object.keys(NEW_TRACK_DEFAULTS), 'id', 'addedAt', 'artworkPath'];
 
 async function upsertTracks(transaction: SqlExecutor, tracks: Track[]): Promise<void> {
-  const rows = tracks.map<Record<string, unknown>>((track) => ({
-    ...track,
-    ...getTrackIndex(track),
-  }));
+  const rows = tracks.map((track) => ({ ...track, ...getTrackIndex(track) }));
   if (!rows[0]) return;
-  const columns = Object.keys(rows[0]);
-  // SQLite reads a row's JSON once for each column, so a row is sent without its keys.
-  const values = columns.map((_column, index) => `value ->> ${index}`);
-  const assignments = difference(columns, RETAINED_COLUMNS).map(
+  const { sql, parameters } = createInsertSource(rows);
+  const assignments = difference(Object.keys(rows[0]), RETAINED_COLUMNS).map(
     (column) => `${column} = excluded.${column}`,
   );
   await transaction.executeStatement(
-    `INSERT INTO tracks (${columns.join()}) SELECT ${values.join()} FROM json_each(?) WHERE TRUE
-     ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
-    [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
+    `INSERT INTO tracks ${sql} WHERE TRUE ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
+    parameters,
   );
 }
 

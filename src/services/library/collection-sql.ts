@@ -5,9 +5,9 @@ import type { CollectionOrder, TrackOrder } from '@/domain/library/sort-orders';
 /** For each kind, the condition under which `track` belongs to `collection`. */
 export const MEMBERSHIP_CONDITIONS: Record<CollectionKind, string> = {
   all: 'TRUE',
-  // "0" follows "/" in ASCII, so the range selects the subfolders through the index.
-  folder: `(track.folder = collection.id
-    OR (track.folder > collection.id || '/' AND track.folder < collection.id || '0'))`,
+  // "0" follows "/" in ASCII, so one range of the index holds the folder and its subfolders.
+  folder: `track.folder >= collection.id AND track.folder < collection.id || '0'
+    AND (track.folder > collection.id || '/' OR track.folder = collection.id)`,
   artist: '(track.artistId = collection.id OR track.albumArtistId = collection.id)',
   album: 'track.albumId = collection.id',
   genre: 'track.genreId = collection.id',

@@ -7,7 +7,7 @@ import {
   type PlaylistSummary,
 } from '@/domain/playlists/playlist';
 import type { SqlExecutor, SqlValue } from '@/services/database/database';
-import { selectIds, selectJson } from '@/services/database/json-sql';
+import { selectColumns, selectIds, selectJson } from '@/services/database/json-sql';
 import { TRACK_ORDERINGS } from '@/services/library/collection-sql';
 
 const RECENTLY_ADDED_LIMIT = 100;
@@ -22,9 +22,8 @@ const BUILT_IN_TRACK_QUERIES: Record<BuiltInPlaylistId, string> = {
     ORDER BY playCount DESC, lastPlayedAt DESC LIMIT ${MOST_PLAYED_LIMIT}`,
 };
 
-const ITEM_TRACK_QUERY = `SELECT track.id, track.durationMs, track.artworkPath, item.position
-  FROM playlistItems AS item JOIN visibleTracks AS track ON track.id = item.trackId
-  WHERE item.playlistId = ?1 ORDER BY item.position`;
+const ITEM_TRACK_QUERY = `SELECT trackId AS id, position FROM playlistItems
+  WHERE playlistId = ?1 AND trackId NOT IN (SELECT id FROM hiddenTracks) ORDER BY position`;
 
 function getTrackQuery(playlistId: string): { sql: string; parameters: SqlValue[] } {
   return isBuiltInPlaylistId(playlistId)
@@ -32,22 +31,31 @@ function getTrackQuery(playlistId: string): { sql: string; parameters: SqlValue[
     : { sql: ITEM_TRACK_QUERY, parameters: [playlistId] };
 }
 
+/** Returns the first four distinct covers. */
+export function selectPlaylistCovers(executor: SqlExecutor, playlistId: string): Promise<string[]> {
+  const { sql, parameters } = getTrackQuery(playlistId);
+  return selectIds(
+    executor,
+    `SELECT DISTINCT path AS id
+     FROM (SELECT (SELECT artworkPath FROM tracks WHERE id = item.id) AS path FROM (${sql}) AS item)
+     WHERE path NOT NULL LIMIT 4`,
+    parameters,
+  );
+}
+
 async function selectSummary(
   executor: SqlExecutor,
   playlist: PlaylistIdentity,
 ): Promise<PlaylistSummary> {
   const { sql, parameters } = getTrackQuery(playlist.id);
-  const totals = await selectJson<Omit<PlaylistSummary, keyof PlaylistIdentity>>(
+  const totals = await selectJson<Pick<PlaylistSummary, 'trackCount' | 'durationMs'>>(
     executor,
-    `WITH covers AS (SELECT DISTINCT artworkPath FROM (${sql}) WHERE artworkPath NOT NULL LIMIT 4)
-     SELECT json_object(
-       'trackCount', count(*), 'durationMs', total(durationMs),
-       'artworkPaths', json((SELECT json_group_array(artworkPath) FROM covers))
-     ) AS json
-     FROM (${sql})`,
+    `SELECT json_object('trackCount', count(*), 'durationMs', total(track.durationMs)) AS json
+     FROM (${sql}) CROSS JOIN tracks AS track INDEXED BY trackDurations USING (id)`,
     parameters,
   );
-  return { ...playlist, ...totals };
+  const artworkPaths = await selectPlaylistCovers(executor, playlist.id);
+  return { ...playlist, ...totals, artworkPaths };
 }
 
 /** Returns the user's playlists in the natural order of their names. */
@@ -83,16 +91,13 @@ export function selectPlaylistTrackIds(
   return selectIds(executor, sql, parameters);
 }
 
-export function selectPlaylistItems(
+export async function selectPlaylistItems(
   executor: SqlExecutor,
   playlistId: string,
 ): Promise<PlaylistItem[]> {
-  return selectJson(
-    executor,
-    `SELECT json_group_array(json_object(
-       'playlistId', ?1, 'trackId', id, 'position', position
-     )) AS json
-     FROM (${ITEM_TRACK_QUERY})`,
-    [playlistId],
-  );
+  const { id: trackIds, position: positions } = await selectColumns<{
+    id: string;
+    position: number;
+  }>(executor, ['id', 'position'], ITEM_TRACK_QUERY, [playlistId]);
+  return trackIds.map((trackId, index) => ({ playlistId, trackId, position: positions[index]! }));
 }

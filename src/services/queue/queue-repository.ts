@@ -3,7 +3,12 @@ import { getListChanges } from '@/domain/ordered-list';
 import { getCurrentItem, type Queue, type QueueItem, type RepeatMode } from '@/domain/queue/queue';
 import type { Station } from '@/domain/station';
 import type { SqlExecutor } from '@/services/database/database';
-import { insertRows, JSON_VALUES, selectJson } from '@/services/database/json-sql';
+import {
+  createInsertSource,
+  insertRows,
+  JSON_VALUES,
+  selectColumns,
+} from '@/services/database/json-sql';
 import { selectTrack } from '@/services/library/track-repository';
 
 /** What returns after a restart. */
@@ -21,19 +26,28 @@ interface PlayerStateRow {
   shuffleSeed: number;
 }
 
+async function selectQueueItems(executor: SqlExecutor): Promise<QueueItem[]> {
+  const columns = await selectColumns<QueueItem>(
+    executor,
+    ['id', 'position', 'originalOrder', 'origin', 'trackId', 'stationId'],
+    'SELECT * FROM queueItems ORDER BY position',
+  );
+  return columns.id.map((id, index) => ({
+    id,
+    position: columns.position[index],
+    originalOrder: columns.originalOrder[index],
+    origin: columns.origin[index],
+    trackId: columns.trackId[index],
+    stationId: columns.stationId[index],
+  })) as QueueItem[];
+}
+
 export async function selectPlayerSnapshot(transaction: SqlExecutor): Promise<PlayerSnapshot> {
   const [row] = await transaction.selectRows<PlayerStateRow>(
     'SELECT currentItemId, nextItemId, positionMs, repeat, shuffle, shuffleSeed FROM playerState',
   );
   if (!row) throw new Error('Table playerState has no row');
-  const items = await selectJson<QueueItem[]>(
-    transaction,
-    `SELECT json_group_array(json_object(
-       'id', id, 'position', position, 'originalOrder', originalOrder, 'origin', origin,
-       'trackId', trackId, 'stationId', stationId
-     )) AS json
-     FROM (SELECT * FROM queueItems ORDER BY position)`,
-  );
+  const items = await selectQueueItems(transaction);
   const { currentItemId, ...state } = row;
   const currentIndex = items.findIndex((item) => item.id === currentItemId);
   return {
@@ -52,19 +66,19 @@ export async function updatePlayerSnapshot(
   snapshot: PlayerSnapshot,
 ): Promise<void> {
   const { removedItems, addedItems } = getListChanges(savedItems, snapshot.items);
-  if (removedItems.length > 0) {
+  if (removedItems.length === savedItems.length) {
+    await transaction.executeStatement('DELETE FROM queueItems');
+  } else if (removedItems.length > 0) {
     await transaction.executeStatement(`DELETE FROM queueItems WHERE id IN ${JSON_VALUES}`, [
       JSON.stringify(removedItems.map(({ id }) => id)),
     ]);
   }
   if (addedItems.length > 0) {
+    const { sql, parameters } = createInsertSource(addedItems);
     // An item whose track has just been deleted must not fail the save of the others.
     await transaction.executeStatement(
-      `INSERT INTO queueItems (id, position, originalOrder, trackId, stationId, origin)
-       SELECT value ->> 'id', value ->> 'position', value ->> 'originalOrder',
-         value ->> 'trackId' AS trackId, value ->> 'stationId', value ->> 'origin'
-       FROM json_each(?) WHERE trackId IS NULL OR trackId IN (SELECT id FROM tracks)`,
-      [JSON.stringify(addedItems)],
+      `INSERT INTO queueItems ${sql} WHERE trackId IS NULL OR trackId IN (SELECT id FROM tracks)`,
+      parameters,
     );
   }
   await transaction.executeStatement(
@@ -121,7 +135,8 @@ export async function selectTotalDurationMs(
   items: readonly QueueItem[],
 ): Promise<number> {
   const [row] = await executor.selectRows<{ durationMs: number }>(
-    'SELECT total(durationMs) AS durationMs FROM json_each(?) JOIN tracks ON tracks.id = value',
+    `SELECT total(durationMs) AS durationMs
+     FROM json_each(?) CROSS JOIN tracks INDEXED BY trackDurations ON tracks.id = value`,
     [JSON.stringify(items.map((item) => item.trackId))],
   );
   return row?.durationMs ?? 0;

@@ -64,6 +64,17 @@ export function invalidateTrackQuery(queryClient: QueryClient, trackId: string):
   invalidateLibraryQueries(queryClient, 'track', trackId);
 }
 
+/** Edits the cached result of `query`, unless it is missing or has to be read again anyway. */
+export function updateQueryData<Data>(
+  queryClient: QueryClient,
+  { queryKey }: LibraryQuery<Data>,
+  applyEdit: (data: NonNullable<Data>) => Data,
+): void {
+  const state = queryClient.getQueryState<Data>(queryKey);
+  if (state?.data && !state.isInvalidated)
+    queryClient.setQueryData(queryKey, applyEdit(state.data));
+}
+
 export function createLibraryQueries({ database }: StoreContext): LibraryQueries {
   // Lists hold only ids. The rows that mount together read their tracks in one statement.
   const trackLoader = new DataLoader(

@@ -6,16 +6,27 @@ import { invalidatePlaylistQueries } from './playlist-queries';
 
 export const SAVE_FAILURE_MESSAGE = 'The playlist couldn’t be saved. Try again.';
 
-/** Runs `writeRows` in a transaction that also sets `updatedAt`, then refreshes the screens. */
-export async function commitPlaylistChange<Result>(
-  { database, queryClient, scheduler }: StoreContext,
+type WriteRows<Result> = (transaction: SqlExecutor) => Promise<Result>;
+
+/** Runs `writeRows` in a transaction that also sets `updatedAt`. */
+export function savePlaylistChange<Result>(
+  { database, scheduler }: StoreContext,
   playlistId: string,
-  writeRows: (transaction: SqlExecutor) => Promise<Result>,
+  writeRows: WriteRows<Result>,
 ): Promise<Result> {
-  const result = await database.runTransaction(async (transaction) => {
+  return database.runTransaction(async (transaction) => {
     await updatePlaylistTime(transaction, playlistId, scheduler.getCurrentTimeMs());
     return writeRows(transaction);
   });
-  invalidatePlaylistQueries(queryClient, playlistId);
+}
+
+/** Saves the change, then refreshes the screens. */
+export async function commitPlaylistChange<Result>(
+  context: StoreContext,
+  playlistId: string,
+  writeRows: WriteRows<Result>,
+): Promise<Result> {
+  const result = await savePlaylistChange(context, playlistId, writeRows);
+  invalidatePlaylistQueries(context.queryClient, playlistId);
   return result;
 }

@@ -1,10 +1,16 @@
 import { insertItems, moveItem } from '@/domain/ordered-list';
-import type { PlaylistItem } from '@/domain/playlists/playlist';
+import type { PlaylistItem, PlaylistSummary } from '@/domain/playlists/playlist';
+import { selectPlaylistCovers } from '@/services/playlists/playlist-repository';
 import { updatePlaylistItems } from '@/services/playlists/playlist-writer';
+import { updateQueryData } from '@/stores/library/library-queries';
 import type { StoreContext } from '@/stores/store-context';
 
-import { commitPlaylistChange, SAVE_FAILURE_MESSAGE } from './commit-playlist-change';
-import { invalidatePlaylistItems, type PlaylistQueries } from './playlist-queries';
+import { SAVE_FAILURE_MESSAGE, savePlaylistChange } from './commit-playlist-change';
+import {
+  invalidatePlaylistItems,
+  invalidatePlaylistQueries,
+  type PlaylistQueries,
+} from './playlist-queries';
 
 export interface PlaylistItemActions {
   moveTrack(playlistId: string, fromIndex: number, toIndex: number): Promise<void>;
@@ -19,6 +25,16 @@ export function createPlaylistItemActions(
   const { queryClient, toastStore } = context;
   const { showToast, showError } = toastStore.getState();
 
+  async function refreshCovers(playlistId: string): Promise<void> {
+    const artworkPaths = await selectPlaylistCovers(context.database, playlistId);
+    const setCovers = (playlist: PlaylistSummary): PlaylistSummary =>
+      playlist.id === playlistId ? { ...playlist, artworkPaths } : playlist;
+    updateQueryData(queryClient, playlistQueries.getPlaylist(playlistId), setCovers);
+    updateQueryData(queryClient, playlistQueries.getPlaylists(), (playlists) =>
+      playlists.map(setCovers),
+    );
+  }
+
   /** If the cached items are current, they change before this function first yields. */
   async function editItems(
     playlistId: string,
@@ -31,9 +47,12 @@ export function createPlaylistItemActions(
       const savedItems = queryClient.getQueryData<PlaylistItem[]>(query.queryKey) ?? [];
       const items = applyEdit(savedItems);
       queryClient.setQueryData(query.queryKey, items);
-      await commitPlaylistChange(context, playlistId, (transaction) =>
+      await savePlaylistChange(context, playlistId, (transaction) =>
         updatePlaylistItems(transaction, playlistId, savedItems, items),
       );
+      // A move keeps the totals, which take a pass over the whole playlist to read.
+      if (items.length === savedItems.length) await refreshCovers(playlistId);
+      else invalidatePlaylistQueries(queryClient, playlistId);
     } catch (error) {
       invalidatePlaylistItems(queryClient, playlistId);
       showError(SAVE_FAILURE_MESSAGE, error);

@@ -75,16 +75,42 @@ test('search omits the cloud tracks of another account', async () => {
   expect(await searchLibrary(app, 'song')).toEqual(['Song 1']);
 });
 
-test('the joined index finds the lines that a filter finds', () => {
-  const textArbitrary = fc.string({ unit: fc.constantFrom('a', 'b', 'c', ' '), maxLength: 6 });
-  const property = fc.property(fc.array(textArbitrary), textArbitrary, (lines, searchText) => {
-    const ids = lines.map((_line, index) => String(index));
-    const index = createSearchIndex(ids, lines.map((line) => `${line}\n`).join(''));
-    const expectedIds = ids.filter((id) =>
-      searchText.split(' ').every((word) => lines[id].includes(word)),
-    );
+test('a guest artist finds only their own track of an album', async () => {
+  const app = await launchWithTracks([
+    { title: 'Solo', artist: 'Ines', albumArtist: 'Ines', album: 'Umbra' },
+    { title: 'Duet', artist: 'Miko', albumArtist: 'Ines', album: 'Umbra' },
+  ]);
 
-    expect(findMatchingIds(index, searchText)).toEqual(expectedIds);
+  expect(await searchLibrary(app, 'miko umbra')).toEqual(['Duet']);
+});
+
+test('the matching tracks of an album are in the album’s order', async () => {
+  const app = await launchWithTracks([
+    { title: 'A', album: 'Umbra', discNumber: 2, trackNumber: 1 },
+    { title: 'B', album: 'Umbra', discNumber: 1, trackNumber: 10 },
+    { title: 'C', album: 'Umbra', discNumber: 1, trackNumber: 2 },
+  ]);
+
+  expect(await searchLibrary(app, 'umbra')).toEqual(['C', 'B', 'A']);
+});
+
+test('the joined index finds the rows that a filter finds', () => {
+  const textArbitrary = fc.string({ unit: fc.constantFrom('a', 'b', 'c', ' '), maxLength: 6 });
+  // The first line of a group is the text that its rows share.
+  const groupsArbitrary = fc.array(fc.array(textArbitrary, { minLength: 1 }));
+  const property = fc.property(groupsArbitrary, textArbitrary, (groups, searchText) => {
+    const idGroups = groups.map(([sharedLine, ...lines], groupIndex) =>
+      lines.map((line, rowIndex) => `${groupIndex}.${rowIndex} ${sharedLine} ${line}`),
+    );
+    const text = groups
+      .flat()
+      .map((line) => `${line}\n`)
+      .join('');
+    const expectedIds = idGroups
+      .flat()
+      .filter((id) => searchText.split(' ').every((word) => id.includes(word)));
+
+    expect(findMatchingIds(createSearchIndex(idGroups, text), searchText)).toEqual(expectedIds);
   });
 
   fc.assert(property, { seed: 1, numRuns: 500 });

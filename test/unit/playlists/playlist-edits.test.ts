@@ -40,6 +40,20 @@ test('a move writes only the moved item', async () => {
   expect(writtenItems).toEqual([{ trackId: '40' }]);
 });
 
+test('a move reorders the covers that the list of playlists shows', async () => {
+  const { app, playlist, moveTrack } = await launchWithPlaylist([
+    { title: 'A', artworkPath: 'a.jpg' },
+    { title: 'B', artworkPath: 'b.jpg' },
+  ]);
+  const readPlaylists = () =>
+    app.context.queryClient.fetchQuery(app.playlistQueries.getPlaylists());
+  await readPlaylists();
+
+  await moveTrack(playlist.id, 1, 0);
+
+  expect(await readPlaylists()).toMatchObject([{ artworkPaths: ['b.jpg', 'a.jpg'] }]);
+});
+
 test('the order survives moves that exhaust the gap between two positions', async () => {
   const { app, playlist, moveTrack } = await launchWithPlaylist();
 

@@ -1,3 +1,5 @@
+const IS_LIBRARY_TRACK = `source IN ('local', 'video')`;
+
 export const CREATE_LIBRARY = `
   CREATE TABLE tracks (
     id TEXT PRIMARY KEY,
@@ -44,22 +46,30 @@ export const CREATE_LIBRARY = `
     artistSortKey TEXT NOT NULL,
     albumSortKey TEXT NOT NULL,
     folderSortKey TEXT NOT NULL,
-    searchText TEXT NOT NULL
+    albumSearchText TEXT NOT NULL,
+    ownSearchText TEXT NOT NULL
   );
   CREATE INDEX tracksByUri ON tracks (uri);
-  CREATE INDEX tracksByContentHash ON tracks (contentHash);
-  CREATE INDEX tracksByArtworkPath ON tracks (artworkPath);
-  CREATE INDEX tracksByFolder ON tracks (folder);
+  CREATE INDEX tracksByContentHash ON tracks (contentHash) WHERE contentHash NOT NULL;
+  CREATE INDEX tracksByArtworkPath ON tracks (artworkPath) WHERE artworkPath NOT NULL;
   CREATE INDEX tracksByArtistId ON tracks (artistId);
-  CREATE INDEX tracksByGenreId ON tracks (genreId);
-  CREATE INDEX tracksByAlbumKey ON tracks (albumKey);
-  CREATE INDEX tracksByAlbumId ON tracks (albumId);
-  CREATE INDEX tracksByAlbumArtistId ON tracks (albumArtistId);
-  CREATE INDEX tracksByTitle ON tracks (titleSortKey, source, id);
+  CREATE INDEX tracksByAlbumKey ON tracks (albumKey) WHERE ${IS_LIBRARY_TRACK};
+  CREATE INDEX tracksByAlbumId ON tracks (albumId) WHERE albumId NOT NULL;
+  CREATE INDEX tracksByAlbumArtistId ON tracks (albumArtistId) WHERE albumArtistId NOT NULL;
   CREATE INDEX tracksByAddedAt ON tracks (addedAt);
   CREATE INDEX favouriteTracks ON tracks (titleSortKey) WHERE favourite;
   CREATE INDEX playedTracks ON tracks (playCount, lastPlayedAt) WHERE playCount > 0;
   CREATE INDEX videoTracks ON tracks (id) WHERE source = 'video';
+
+  -- Covering indexes, for the reads that may span every track. The table's rows are much wider.
+  CREATE INDEX tracksByFolder ON tracks (folder, source, durationMs, addedAt, year)
+    WHERE ${IS_LIBRARY_TRACK};
+  CREATE INDEX tracksByGenreId ON tracks (genreId, source, durationMs, addedAt, year)
+    WHERE ${IS_LIBRARY_TRACK};
+  CREATE INDEX tracksByTitle ON tracks (titleSortKey, source, id, availability);
+  CREATE INDEX tracksBySearchText
+    ON tracks (albumSearchText, discNumber, trackNumber, ownSearchText, id, source, ownerId);
+  CREATE INDEX trackDurations ON tracks (id, durationMs);
 
   -- Always one row. userId is null while nobody is signed in.
   CREATE TABLE activeAccount (userId TEXT);
@@ -69,8 +79,13 @@ export const CREATE_LIBRARY = `
   CREATE VIEW visibleTracks AS SELECT * FROM tracks
     WHERE source <> 'cloud' OR ownerId = (SELECT userId FROM activeAccount);
 
+  -- The other tracks. Excluding these spares a long list its join with visibleTracks.
+  CREATE VIEW hiddenTracks AS SELECT * FROM tracks
+    WHERE ownerId NOT NULL AND ownerId IS NOT (SELECT userId FROM activeAccount)
+      AND source = 'cloud';
+
   -- The tracks under Folders, Artists, Albums and Genres. The other sources have their own segment.
-  CREATE VIEW libraryTracks AS SELECT * FROM tracks WHERE source IN ('local', 'video');
+  CREATE VIEW libraryTracks AS SELECT * FROM tracks WHERE ${IS_LIBRARY_TRACK};
 
   -- Totals are stored, so that listing collections does not read the tracks.
   CREATE TABLE collections (

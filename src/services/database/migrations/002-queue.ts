@@ -14,6 +14,7 @@ export const CREATE_QUEUE = `
     CHECK ((trackId IS NULL) <> (stationId IS NULL))
   );
   CREATE INDEX queueItemsByTrackId ON queueItems (trackId);
+  CREATE INDEX queueItemsByStationId ON queueItems (stationId) WHERE stationId NOT NULL;
 
   CREATE TABLE playerState (
     id INTEGER PRIMARY KEY CHECK (id = 1),
