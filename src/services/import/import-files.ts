@@ -1,4 +1,5 @@
 import takeWhile from 'lodash/takeWhile';
+import uniq from 'lodash/uniq';
 
 import { ImportError } from '@/domain/import/import-error';
 import type { ImportTask, PickedFile } from '@/domain/import/import-plan';
@@ -10,7 +11,13 @@ import { saveFileLyrics } from '@/services/lyrics/lyrics-repository';
 import { createAudioFileFinder } from './audio-file-finder';
 import type { ImportResult } from './import-result';
 import { type ImportContext, importSidecar } from './import-sidecar';
-import { type ImportServices, type StagedImport, stageImport } from './stage-track';
+import { createCoverStager } from './stage-artwork';
+import {
+  type ImportBatch,
+  type ImportServices,
+  type StagedImport,
+  stageImport,
+} from './stage-track';
 
 const MAX_BATCH_FILE_COUNT = 100;
 const MAX_BATCH_DURATION_MS = 500;
@@ -40,19 +47,18 @@ async function runBatch(
   return results;
 }
 
-/** Appends to `stagedImports` unless the file fails or is a duplicate. */
+/** Appends to `batch` unless the file fails or is a duplicate. */
 async function stageAudioFile(
   context: ImportContext,
   task: ImportTask,
-  stagedImports: StagedImport[],
+  batch: ImportBatch,
 ): Promise<ImportResult> {
   const { file } = task;
   try {
-    const pendingHashes = stagedImports.map((staged) => staged.contentHash);
-    const { contentHash, stagedImport } = await stageImport(context, task, pendingHashes);
+    const { contentHash, stagedImport } = await stageImport(context, task, batch);
     context.audioFileFinder.addSelectedFile({ ...file, contentHash });
     if (!stagedImport) return { outcome: 'skipped', file };
-    stagedImports.push(stagedImport);
+    batch.stagedImports.push(stagedImport);
     return { outcome: 'imported', file, tracks: stagedImport.newTracks };
   } catch (error) {
     context.audioFileFinder.addSelectedFile({ ...file, contentHash: null });
@@ -83,7 +89,7 @@ async function commitBatch(
 ): Promise<ImportResult[]> {
   if (stagedImports.length === 0) return results;
   try {
-    const stagedFiles = stagedImports.flatMap((staged) => staged.stagedFiles);
+    const stagedFiles = uniq(stagedImports.flatMap((staged) => staged.stagedFiles));
     await libraryStorage.commitChange(stagedFiles, (transaction) =>
       writeRows(transaction, stagedImports),
     );
@@ -114,13 +120,13 @@ export async function importFiles(
   const context = { ...services, audioFileFinder: createAudioFileFinder(services.database) };
   let taskIndex = 0;
   while (taskIndex < tasks.length && !options.signal.aborted) {
-    const stagedImports: StagedImport[] = [];
+    const batch: ImportBatch = { stagedImports: [], stageCover: createCoverStager(context) };
     const results = await runBatch(context, getBatchTasks(tasks, taskIndex), options, (task) =>
       task.kind === 'audio'
-        ? stageAudioFile(context, task, stagedImports)
+        ? stageAudioFile(context, task, batch)
         : importSidecar(context, task.kind, task.file),
     );
-    options.onBatchEnd(await commitBatch(context, stagedImports, results));
+    options.onBatchEnd(await commitBatch(context, batch.stagedImports, results));
     taskIndex += results.length;
   }
 }

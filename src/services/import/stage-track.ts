@@ -8,7 +8,6 @@ import { NEW_TRACK_DEFAULTS, type Track } from '@/domain/track';
 import type { AppServices } from '@/services/app-services';
 import { type FileStorage, readStoredFile } from '@/services/files/file-storage';
 import { hasFreeSpace } from '@/services/files/free-space';
-import { readPickedFile } from '@/services/files/read-picked-file';
 import {
   createStagingPath,
   type LibraryStorage,
@@ -18,7 +17,7 @@ import { createTrackId } from '@/services/library/track-id';
 import { selectLocalTracksByHash } from '@/services/library/track-repository';
 import { readMetadata } from '@/services/metadata/read-metadata';
 
-import { MAX_COVER_BYTE_COUNT, stageArtwork } from './stage-artwork';
+import type { StageCover } from './stage-artwork';
 
 const TRACK_DIRECTORY = 'tracks';
 
@@ -38,6 +37,12 @@ export interface StagedImport {
   restoredTracks: Track[];
 }
 
+/** The files that one commit will add. */
+export interface ImportBatch {
+  stagedImports: StagedImport[];
+  stageCover: StageCover;
+}
+
 async function copyPickedFile(
   fileStorage: FileStorage,
   file: PickedFile,
@@ -54,25 +59,12 @@ async function copyPickedFile(
   }
 }
 
-/** A cover that cannot be read is no reason to refuse the music. */
-async function readCoverFile(
-  { fileStorage, logger }: ImportServices,
-  coverFile: PickedFile | null,
-): Promise<Uint8Array | null> {
-  if (!coverFile || coverFile.byteCount > MAX_COVER_BYTE_COUNT) return null;
-  try {
-    return await readPickedFile(fileStorage, coverFile);
-  } catch (error) {
-    logger.logError(error);
-    return null;
-  }
-}
-
 async function stageNewTrack(
   services: ImportServices,
   { file, coverFile }: ImportTask,
   stagingPath: string,
   contentHash: string,
+  stageCover: StageCover,
 ): Promise<StagedImport> {
   const { fileStorage, scheduler } = services;
   const { rawTags, properties, replayGain, lyrics, artwork } = await readStoredFile(
@@ -80,8 +72,7 @@ async function stageNewTrack(
     stagingPath,
     readMetadata,
   );
-  const artworkBytes = artwork ?? (await readCoverFile(services, coverFile));
-  const stagedArtwork = artworkBytes && (await stageArtwork(fileStorage, artworkBytes));
+  const stagedArtwork = await stageCover(artwork, coverFile);
   const track: Track = {
     ...NEW_TRACK_DEFAULTS,
     ...interpretTags(rawTags, file),
@@ -103,12 +94,12 @@ async function stageNewTrack(
 
 /**
  * Copies a file to the staging directory and reads it. `stagedImport` is null if the content is
- * already in the library or in `pendingHashes`. Only a StagedImport leaves a file behind.
+ * already in the library or in the batch. Only a StagedImport leaves a file behind.
  */
 export async function stageImport(
   services: ImportServices,
   task: ImportTask,
-  pendingHashes: readonly string[],
+  { stagedImports, stageCover }: ImportBatch,
 ): Promise<{ contentHash: string; stagedImport: StagedImport | null }> {
   const { database, fileStorage } = services;
   const stagingPath = createStagingPath();
@@ -116,12 +107,13 @@ export async function stageImport(
   try {
     await copyPickedFile(fileStorage, task.file, stagingPath);
     const contentHash = await fileStorage.hashFile(stagingPath);
-    if (pendingHashes.includes(contentHash)) return { contentHash, stagedImport };
+    const isInBatch = stagedImports.some((staged) => staged.contentHash === contentHash);
+    if (isInBatch) return { contentHash, stagedImport };
 
     const existingTracks = await selectLocalTracksByHash(database, contentHash);
     const existingPath = existingTracks[0]?.uri;
     if (existingPath === undefined) {
-      stagedImport = await stageNewTrack(services, task, stagingPath, contentHash);
+      stagedImport = await stageNewTrack(services, task, stagingPath, contentHash, stageCover);
     } else if (!(await fileStorage.hasFile(existingPath))) {
       stagedImport = {
         contentHash,

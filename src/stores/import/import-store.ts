@@ -8,6 +8,9 @@ import type { ImportFailure, ImportResult, ImportWarning } from '@/services/impo
 import { invalidateLibraryQueries } from '@/stores/library/library-queries';
 import type { StoreContext } from '@/stores/store-context';
 
+/** A refresh reads each open list again, which takes longer as the library grows. */
+const MIN_REFRESH_INTERVAL_MS = 2000;
+
 export interface ImportProgress {
   status: 'idle' | 'running' | 'done' | 'cancelled';
   totalCount: number;
@@ -69,6 +72,12 @@ function addResult(progress: ImportProgress, result: ImportResult): ImportProgre
 export function createImportStore(context: StoreContext): ImportStore {
   const enqueueTask = createTaskQueue();
   const pendingControllers = new Set<AbortController>();
+  let nextRefreshTimeMs = 0;
+
+  function refreshScreens(): void {
+    nextRefreshTimeMs = context.scheduler.getCurrentTimeMs() + MIN_REFRESH_INTERVAL_MS;
+    invalidateLibraryQueries(context.queryClient);
+  }
 
   return createStore<ImportState>((set, get) => {
     async function runImport(
@@ -86,9 +95,9 @@ export function createImportStore(context: StoreContext): ImportStore {
           );
           storedFiles.push(...storedResults.map(({ file }) => file));
           set(results.reduce(addResult, get()));
-          invalidateLibraryQueries(context.queryClient);
+          if (context.scheduler.getCurrentTimeMs() >= nextRefreshTimeMs) refreshScreens();
         },
-      });
+      }).finally(refreshScreens);
       await selection.release?.(storedFiles);
     }
 

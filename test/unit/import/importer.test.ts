@@ -121,6 +121,17 @@ describe('artwork', () => {
     expect(await listStoredPaths(app, ['artwork'])).toHaveLength(1);
   });
 
+  test('an album’s cover is written once', async () => {
+    const writeFile = jest.spyOn(app.services.fileStorage, 'writeFile');
+
+    await runImport(
+      app,
+      createMusicDirectory({ 'a.mp3': MP3_PATH, 'b.flac': FLAC_PATH, 'cover.jpg': COVER_PATH }),
+    );
+
+    expect(writeFile).toHaveBeenCalledTimes(1);
+  });
+
   test('tracks with the same cover share one stored image', async () => {
     const embeddedPath = getFixturePath('metadata/embedded-cover.flac');
 
