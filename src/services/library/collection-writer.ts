@@ -33,6 +33,8 @@ export async function refreshCollections(
 ): Promise<void> {
   for (const [kind, kindReferences] of Object.entries(groupBy(references, 'kind'))) {
     const members = `libraryTracks AS track WHERE ${MEMBERSHIP_CONDITIONS[kind as CollectionKind]}`;
+    // The unary plus keeps SQLite from walking the index of every track's cover.
+    const coverColumn = kind === 'all' ? 'artworkPath' : '+artworkPath';
     const parameters = [kind, JSON.stringify(kindReferences.map(({ id }) => id))];
     await transaction.executeStatement(
       `UPDATE collections AS collection SET
@@ -41,7 +43,7 @@ export async function refreshCollections(
            FROM ${members}),
          artworkPaths = (
            SELECT json_group_array(path)
-           FROM (SELECT DISTINCT +artworkPath AS path FROM ${members} AND path NOT NULL LIMIT 4))
+           FROM (SELECT DISTINCT ${coverColumn} AS path FROM ${members} AND path NOT NULL LIMIT 4))
        WHERE kind = ? AND id IN ${JSON_VALUES}`,
       parameters,
     );
