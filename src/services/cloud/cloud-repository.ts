@@ -1,8 +1,10 @@
+import difference from 'lodash/difference';
+
 import { getArtworkPath } from '@/domain/artwork';
 import type { TrackOrder } from '@/domain/library/sort-orders';
 import type { Track } from '@/domain/track';
 import type { SqlExecutor } from '@/services/database/database';
-import { insertRows, selectIds, selectJson } from '@/services/database/json-sql';
+import { insertRows, JSON_VALUES, selectIds, selectJson } from '@/services/database/json-sql';
 import { TRACK_ORDERINGS } from '@/services/library/collection-sql';
 import { deleteTracks } from '@/services/library/library-writer';
 import { addOrphanCandidates } from '@/services/library/orphan-files';
@@ -50,8 +52,18 @@ export async function replaceCloudFiles(
   ownerId: string,
   files: readonly CloudFile[],
 ): Promise<void> {
-  await transaction.executeStatement('DELETE FROM cloudFiles WHERE ownerId = ?', [ownerId]);
-  await insertCloudFiles(transaction, ownerId, files);
+  // A file never changes under its key, so only the difference is written.
+  const sql = 'SELECT key AS id FROM cloudFiles WHERE ownerId = ?';
+  const storedKeys = new Set(await selectIds(transaction, sql, [ownerId]));
+  const deletedKeys = difference(
+    [...storedKeys],
+    files.map(({ key }) => key),
+  );
+  await transaction.executeStatement(`DELETE FROM cloudFiles WHERE key IN ${JSON_VALUES}`, [
+    JSON.stringify(deletedKeys),
+  ]);
+  const newFiles = files.filter(({ key }) => !storedKeys.has(key));
+  await insertCloudFiles(transaction, ownerId, newFiles);
 }
 
 export function deleteCloudFile(executor: SqlExecutor, key: string): Promise<void> {
@@ -133,12 +145,7 @@ export function selectUploadableTrackIds(executor: SqlExecutor): Promise<string[
 
 /** Returns the cloud tracks of the accounts that are not signed in. */
 export function selectHiddenTrackIds(executor: SqlExecutor): Promise<string[]> {
-  return selectIds(
-    executor,
-    `SELECT id FROM tracks
-     WHERE ownerId NOT NULL AND source = 'cloud'
-       AND ownerId IS NOT (SELECT userId FROM activeAccount)`,
-  );
+  return selectIds(executor, 'SELECT id FROM hiddenTracks');
 }
 
 /** Returns each cover that the account's cloud tracks lack, once, in list order. */
