@@ -140,7 +140,7 @@ describe('premium', () => {
     await openSettings(PREMIUM_USER);
 
     await screen.findByText('Premium plan');
-    expect(screen.queryByText('Duskdial Premium')).toBeNull();
+    expect(screen.queryByText('Duskdial Premium')).not.toBeOnTheScreen();
   });
 
   test('is bought after the sign-in that it asks for', async () => {

@@ -77,7 +77,7 @@ test('search finds a song by its artist', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Search library'), 'miko');
 
-  await waitFor(() => expect(screen.queryByText('Cairn')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Cairn')).not.toBeOnTheScreen());
   expect(await screen.findByText('Bokeh')).toBeOnTheScreen();
 });
 

@@ -76,7 +76,7 @@ test('acceptance check 7: switching to a local track enables the equalizer', asy
   await app.playerStore.getState().skipToNext();
 
   expect(await screen.findAllByRole('adjustable', { disabled: false })).toHaveLength(12);
-  expect(screen.queryByText(BYPASS_NOTE)).toBeNull();
+  expect(screen.queryByText(BYPASS_NOTE)).not.toBeOnTheScreen();
 });
 
 test('Now Playing opens the equalizer', async () => {
@@ -216,7 +216,7 @@ test('a deleted preset leaves the list', async () => {
   await pressButton('Delete preset');
   await screen.findByRole('radio', { name: 'Flat' });
 
-  expect(screen.queryByRole('radio', { name: 'Car' })).toBeNull();
+  expect(screen.queryByRole('radio', { name: 'Car' })).not.toBeOnTheScreen();
 });
 
 test('a link to a preset that does not exist opens the equalizer', async () => {

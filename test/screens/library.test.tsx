@@ -264,7 +264,7 @@ describe('the track menu', () => {
     renderRoutes(await launchWithTracks([{ title: 'A', source }]), '/track-menu?trackId=A');
     await screen.findByRole('button', { name: 'Details' });
 
-    expect(screen.queryByRole('button', { name })).toBeNull();
+    expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen();
   });
 });
 

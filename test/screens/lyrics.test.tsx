@@ -83,7 +83,7 @@ test('a track without lyrics has no lyrics button', async () => {
 
   await pressButton('Next');
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: /lyrics/ })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: /lyrics/ })).not.toBeOnTheScreen());
 });
 
 test('hiding the lyrics brings back the artwork', async () => {

@@ -30,7 +30,7 @@ test('OK dismisses the notices', async () => {
   await pressButton('OK');
   await flushPromises();
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'OK' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'OK' })).not.toBeOnTheScreen());
 });
 
 test('a later notice opens the sheet again', async () => {

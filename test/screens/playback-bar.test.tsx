@@ -8,7 +8,7 @@ import { launchTestApp } from '@test/support/test-app';
 test('there is no playback bar without a queue', async () => {
   await renderApp(await launchTestApp());
 
-  expect(screen.queryByRole('button', { name: /^Open Now Playing/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Open Now Playing/ })).not.toBeOnTheScreen();
 });
 
 test('tapping a track queues its list, starting at that track', async () => {

@@ -107,7 +107,7 @@ test('deleting an open playlist returns to a list without it', async () => {
   await pressButton('Delete playlist');
 
   await screen.findByText('Your playlists');
-  expect(screen.queryByRole('button', { name: 'Late Drive' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Late Drive' })).not.toBeOnTheScreen();
 });
 
 test('search keeps the playlists whose name matches', async () => {
@@ -117,7 +117,7 @@ test('search keeps the playlists whose name matches', async () => {
   fireEvent.changeText(await screen.findByLabelText('Playlist name'), 'ete');
 
   expect(await screen.findByText('Été')).toBeOnTheScreen();
-  expect(screen.queryByText('Late Drive')).toBeNull();
+  expect(screen.queryByText('Late Drive')).not.toBeOnTheScreen();
 });
 
 test('a long press shuffle-plays a playlist', async () => {

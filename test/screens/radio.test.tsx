@@ -112,7 +112,7 @@ describe('search', () => {
     await pressButton('Country');
 
     await typeText('Search countries', 'denm');
-    await waitFor(() => expect(screen.queryByText('Ireland')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Ireland')).not.toBeOnTheScreen());
     await pressButton(/^Denmark/);
 
     await screen.findByRole('button', { name: 'Remove the country filter Denmark' });
@@ -136,7 +136,7 @@ describe('search', () => {
     await pressButton('Browse news');
 
     fireEvent(await screen.findByText('60 stations'), 'endReached');
-    await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
     await pressButton('Bulletin 0');
 
     await waitFor(() => expect(getQueuedIds(app)).toHaveLength(60));
