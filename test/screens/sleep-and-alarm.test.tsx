@@ -228,7 +228,7 @@ describe('the ringing screen', () => {
     await expectButton('Pause');
   });
 
-  test('opens again after the Back button', async () => {
+  test('opens again if another screen closes it', async () => {
     await renderRingingAlarm();
     const firstStopButton = await screen.findByRole('button', { name: 'Stop' });
 

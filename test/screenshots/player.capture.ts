@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 
 import type { Track } from '@/domain/track';
 import { corruptTracks, getButton, openPreview, playSampleAlbum } from '@test/e2e/support/preview';
-import { refreshQueries } from '@test/e2e/support/seed-preview';
 
 import { captureScreen, freezePosition, test } from './capture';
 
@@ -46,9 +45,9 @@ function replaceTrackFields(page: Page, fields: Partial<Track>) {
   }, fields);
 }
 
-/** Gives every track an almost white cover. */
-async function setPaleArtwork(page: Page) {
-  await page.evaluate(async () => {
+/** Overwrites the sample album's cover with an almost white one. */
+function setPaleArtwork(page: Page) {
+  return page.evaluate(async () => {
     const { database, fileStorage } = globalThis.duskdial.context;
     const drawing = new OffscreenCanvas(600, 600).getContext('2d')!;
     drawing.fillStyle = '#FFFFFF';
@@ -56,13 +55,14 @@ async function setPaleArtwork(page: Page) {
     drawing.fillStyle = '#F1EBDD';
     drawing.arc(300, 300, 150, 0, 2 * Math.PI);
     drawing.fill();
+    const [{ artworkPath }] = await database.selectRows(
+      `SELECT artworkPath FROM tracks WHERE title = 'First Ferry'`,
+    );
     await fileStorage.copyFile(
       URL.createObjectURL(await drawing.canvas.convertToBlob()),
-      'artwork/pale.png',
+      artworkPath,
     );
-    await database.executeStatement(`UPDATE tracks SET artworkPath = 'artwork/pale.png'`);
   });
-  await refreshQueries(page);
 }
 
 test('player with unusual tags', async ({ page }) => {

@@ -44,6 +44,7 @@ test('a night', async ({ page }) => {
   await freezePosition(page);
   await getButton(page, /^Open Now Playing/).tap();
   await getButton(page, /^Sleep/).tap();
+  await captureScreen(page, 'sleep-default');
   await page.getByRole('radio', { name: '90 min' }).tap();
   await captureScreen(page, 'sleep');
 

@@ -20,7 +20,7 @@ export function PremiumHero({ title, message }: { title: string; message: string
         {...PREMIUM_SKY_GRADIENT}
         style={[styles.sky, isShortScreen && styles.shortSky]}
       >
-        <View style={StyleSheet.absoluteFill}>
+        <View style={[styles.illustration, isShortScreen && styles.shortIllustration]}>
           <PremiumIllustration />
         </View>
         <AppText variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.text}>
@@ -44,5 +44,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   shortSky: { paddingTop: 14, paddingBottom: 68 },
+  illustration: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 216 },
+  shortIllustration: { height: 135 },
   text: { textAlign: 'center' },
 });

@@ -21,7 +21,11 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="subtitle" color="secondaryText">
+          <AppText
+            variant="subtitle"
+            color="secondaryText"
+            maxFontSizeMultiplier={LABEL_FONT_SCALE}
+          >
             {detail}
           </AppText>
         ) : null}
