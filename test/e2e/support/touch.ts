@@ -6,6 +6,7 @@ import { getEmulationSession } from './connection';
 
 const MOVE_STEP_COUNT = 12;
 const FRAME_MS = 16;
+const RELEASE_PAUSE_MS = 150;
 const LONG_PRESS_MS = 700;
 
 /** Drags a finger from the centre of `locator` with real touch events, after holding for `holdMs`. */
@@ -30,6 +31,8 @@ export async function dragTouch(locator: Locator, { deltaX = 0, deltaY = 0, hold
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
     await delay(FRAME_MS);
   }
+  // A release in motion starts a fling, during which Chromium turns no tap into a click.
+  await delay(RELEASE_PAUSE_MS);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
