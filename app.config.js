@@ -68,7 +68,7 @@ module.exports = {
         sounds: [getAssetPath('sounds/alarm_tone.wav')],
       },
     ],
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: getAssetPath('images/splash.png'), imageWidth: 180, backgroundColor: '#0C0E14' },

@@ -211,7 +211,7 @@ test('the preset list selects a preset', async () => {
 test('a deleted preset leaves the list', async () => {
   await renderEqualizer(await launchWithSavedPreset(), '/presets');
 
-  await pressButton('More for Car');
+  await pressButton('More options for Car');
   await pressButton('Delete');
   await pressButton('Delete preset');
   await screen.findByRole('radio', { name: 'Flat' });

@@ -222,6 +222,15 @@ describe('Queue', () => {
 
     expect(await screen.findByText('Nothing up next')).toBeOnTheScreen();
   });
+
+  test('Undo brings back what "Clear upcoming" removed', async () => {
+    const app = await openQueue();
+    await pressButton('Clear upcoming');
+
+    await pressButton('Undo');
+
+    expect(getQueuedIds(app)).toEqual(['One', 'Two', 'Three']);
+  });
 });
 
 describe('Settings', () => {

@@ -60,7 +60,7 @@ test('equalizer presets', async ({ page }) => {
   await getButton(page, 'See all presets').tap();
   await captureScreen(page, 'equalizer-presets');
 
-  await getButton(page, `More for ${LONG_NAME}`).tap();
+  await getButton(page, `More options for ${LONG_NAME}`).tap();
   await captureScreen(page, 'equalizer-preset-menu');
   await getButton(page, 'Delete').tap();
   await captureScreen(page, 'equalizer-preset-delete');

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Sheet, SheetScrollView } from '@/components/ui/sheet';
@@ -9,10 +9,11 @@ import { BASS_FREQUENCY_HZ, TREBLE_FREQUENCY_HZ } from '@/domain/equalizer/filte
 import { FLAT_PRESET } from '@/domain/equalizer/presets';
 import { bypassesEffects } from '@/domain/media';
 import { useStores, useStoreState } from '@/hooks/use-app';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useTheme } from '@/hooks/use-theme';
 import { ThemeContext } from '@/providers/theme-context';
 import { getMutedTheme } from '@/styles/equalizer-colors';
-import { COMPACT_FONT_SCALE, GAPS, INSETS } from '@/styles/metrics';
+import { GAPS, INSETS } from '@/styles/metrics';
 
 import { BandCard } from './band-card';
 import { BypassNote } from './bypass-note';
@@ -83,7 +84,7 @@ export function EqualizerScreen(): ReactElement {
     currentMedia && bypassesEffects(currentMedia) ? currentMedia : null,
   );
   const isDisabled = bypassingMedia !== null;
-  const hasHeaderSpace = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE;
+  const hasHeaderSpace = !useHasLargeText();
   const resetButton = <ResetButton isDisabled={isDisabled} />;
   return (
     <Sheet title="Equalizer" isFullHeight headerAction={hasHeaderSpace && resetButton}>

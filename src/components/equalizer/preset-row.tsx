@@ -61,7 +61,7 @@ export function PresetRow({ preset, isActive, isLocked, onPress }: PresetRowProp
             icon="ellipsis-horizontal"
             iconSize={20}
             color="secondaryText"
-            label={`More for ${name}`}
+            label={`More options for ${name}`}
             onPress={() => openPresetMenu(id)}
           />
         )

@@ -17,7 +17,7 @@ import { COMPACT_FONT_SCALE, GAPS, INSETS } from '@/styles/metrics';
 const TITLE_SCREEN_FRACTION = 0.295;
 const FALLBACK_ICON_FRACTION = 0.4;
 const MAX_LARGE_TITLE_LENGTH = 20;
-const LIST_CORNER_RADIUS = 24;
+const LIST_CORNER_RADIUS = 18;
 
 interface BackdropProps {
   artworkPaths: string[];

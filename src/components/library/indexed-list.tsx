@@ -1,4 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -45,6 +46,7 @@ export function IndexedList<Row>({
   const listRef = useRef<FlashListRef<Row>>(null);
   const { contentPadding } = useBarLayout();
 
+  useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [scrollResetKey]);
 
   function scrollToRow(rowIndex: number): void {

@@ -21,7 +21,7 @@ export function SelectionMenuButton({ title, trackIds }: SelectionMenuButtonProp
 
   return (
     <IconButton
-      icon="ellipsis-horizontal-circle"
+      icon="ellipsis-horizontal-circle-outline"
       iconSize={26}
       color="accentFill"
       label={`More options for ${title}`}

@@ -15,6 +15,7 @@ import { TabScreen, TabScrollView } from '@/components/ui/tab-screen';
 import { matchesSearch } from '@/domain/library/search-index';
 import { createPlaylistReference, type PlaylistSummary } from '@/domain/playlists/playlist';
 import { useStores } from '@/hooks/use-app';
+import { useBackButton } from '@/hooks/use-back-button';
 
 import { BuiltInTiles } from './built-in-tiles';
 import { openPlaylist } from './playlist-routes';
@@ -118,6 +119,7 @@ export function PlaylistsScreen(): ReactElement {
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
+  useBackButton(isSearching ? () => setSearchText(null) : null);
 
   function renderPlaylists(playlists: PlaylistSummary[]): ReactElement {
     if (isSearching) {

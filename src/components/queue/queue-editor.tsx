@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { EditableList } from '@/components/ui/editable-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
+import type { QueueItem } from '@/domain/queue/queue';
 import { useStores, useStoreState } from '@/hooks/use-app';
 
 import { QueueHeader } from './queue-header';
@@ -13,22 +14,28 @@ import { QueueRow } from './queue-row';
 
 export function QueueEditor(): ReactElement {
   const { playerStore, toastStore } = useStores();
-  const { moveItem, removeItems, restoreItem, skipToIndex } = playerStore.getState();
+  const { clearUpcoming, moveItem, removeItems, restoreItems, skipToIndex } =
+    playerStore.getState();
   const items = useStoreState('playerStore', (state) => state.items);
   const firstIndex = useStoreState('playerStore', (state) => state.currentIndex + 1);
   const upcomingItems = useMemo(() => items.slice(firstIndex), [items, firstIndex]);
   const hasTracks = items.some((item) => item.trackId !== null);
 
+  function offerUndo(message: string, removedItems: QueueItem[], index: number): void {
+    const onPress = (): void => void restoreItems(removedItems, index);
+    toastStore.getState().showToast(message, { label: 'Undo', onPress });
+  }
+
   function removeItem(index: number): void {
     const item = items[index];
     if (!item) return;
     void removeItems(({ id }) => id === item.id);
-    toastStore
-      .getState()
-      .showToast('Removed from the queue', {
-        label: 'Undo',
-        onPress: () => void restoreItem(item, index),
-      });
+    offerUndo('Removed from the queue', [item], index);
+  }
+
+  function handleClear(): void {
+    clearUpcoming();
+    offerUndo('Queue cleared', upcomingItems, firstIndex);
   }
 
   return (
@@ -56,7 +63,7 @@ export function QueueEditor(): ReactElement {
           moveItem(firstIndex + fromRowIndex, firstIndex + toRowIndex)
         }
         onRemove={(rowIndex) => removeItem(firstIndex + rowIndex)}
-        ListHeaderComponent={<QueueHeader upcomingItems={upcomingItems} />}
+        ListHeaderComponent={<QueueHeader upcomingItems={upcomingItems} onClear={handleClear} />}
         ListEmptyComponent={
           <EmptyState
             graphic="list"

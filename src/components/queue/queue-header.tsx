@@ -40,7 +40,12 @@ function CurrentItemCard(): ReactElement | null {
   );
 }
 
-function UpcomingHeader({ items }: { items: QueueItem[] }): ReactElement {
+interface QueueHeaderProps {
+  upcomingItems: QueueItem[];
+  onClear(): void;
+}
+
+function UpcomingHeader({ upcomingItems: items, onClear }: QueueHeaderProps): ReactElement {
   const player = useStoreState('playerStore', (state) => state);
   const { data: durationMs = 0 } = useQuery({
     ...getUpcomingDurationQuery(useServices().database, player),
@@ -55,16 +60,16 @@ function UpcomingHeader({ items }: { items: QueueItem[] }): ReactElement {
         trackCount > 0 && formatTrackTotals({ trackCount, durationMs }),
         stationCount > 0 && formatCount(stationCount, 'station'),
       )}
-      action={{ label: 'Clear upcoming', onPress: player.clearUpcoming }}
+      action={{ label: 'Clear upcoming', onPress: onClear }}
     />
   );
 }
 
-export function QueueHeader({ upcomingItems }: { upcomingItems: QueueItem[] }): ReactElement {
+export function QueueHeader(props: QueueHeaderProps): ReactElement {
   return (
     <>
       <CurrentItemCard />
-      {upcomingItems.length > 0 && <UpcomingHeader items={upcomingItems} />}
+      {props.upcomingItems.length > 0 && <UpcomingHeader {...props} />}
     </>
   );
 }

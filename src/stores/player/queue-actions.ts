@@ -37,8 +37,8 @@ export interface QueueActions {
   moveItem(fromIndex: number, toIndex: number): void;
   /** Playback advances if the current item is removed. */
   removeItems(shouldRemove: (item: QueueItem) => boolean): Promise<void>;
-  /** Undoes the removal of `item`. */
-  restoreItem(item: QueueItem, index: number): Promise<void>;
+  /** Undoes the removal of `items`. */
+  restoreItems(items: readonly QueueItem[], index: number): Promise<void>;
   clearUpcoming(): void;
   toggleShuffle(): void;
 }
@@ -92,7 +92,7 @@ export function createQueueActions(
       return commitQueue(removeQueueItems(state, shouldRemove), { shouldPlay });
     },
 
-    restoreItem: (item, index) => commitQueue(insertQueueItems(getState(), index, [item])),
+    restoreItems: (items, index) => commitQueue(insertQueueItems(getState(), index, items)),
     clearUpcoming: () => controller.applyEdit(clearUpcomingItems(getState())),
 
     toggleShuffle() {

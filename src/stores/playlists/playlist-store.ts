@@ -78,7 +78,7 @@ export function createPlaylistStore(
           return appendPlaylistItems(transaction, id, trackIds);
         });
         const counts = { addedCount, requestedCount: trackIds.length };
-        showToast(list ? getAdditionMessage(name, counts) : `Created ${name}`);
+        showToast(list ? getAdditionMessage(name, counts) : `Created “${name}”`);
       });
     },
 
@@ -92,7 +92,7 @@ export function createPlaylistStore(
     async deletePlaylist({ id, name }) {
       try {
         await commitPlaylistChange(context, id, (transaction) => deletePlaylist(transaction, id));
-        showToast(`Deleted ${name}`);
+        showToast(`Deleted “${name}”`);
       } catch (error) {
         showError('The playlist couldn’t be deleted. Try again.', error);
       }

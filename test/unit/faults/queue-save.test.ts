@@ -84,7 +84,7 @@ test('an item that Undo brings over from the alarm’s queue does not prevent th
   const [alarmItem] = app.playerStore.getState().items;
   await player.restoreSuspendedQueue();
 
-  await player.restoreItem(alarmItem, 2);
+  await player.restoreItems([alarmItem], 2);
   await player.addToQueue(createTrackInput(['A'], 'Music'));
 
   expect(getQueuedIds(await relaunchTestApp(app))).toEqual(['A', 'B', 'B', 'A']);

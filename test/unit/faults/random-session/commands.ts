@@ -83,11 +83,11 @@ const QUEUE_COMMANDS: Record<string, Command> = {
   moveItem: (session, first, second) =>
     getPlayer(session).moveItem(pickIndex(session, first), pickIndex(session, second)),
   removeItem(session, number) {
-    const { items, removeItems, restoreItem } = getPlayer(session);
+    const { items, removeItems, restoreItems } = getPlayer(session);
     const index = pickIndex(session, number);
     if (!items[index]) return;
     void removeItems(({ id }) => id === items[index].id);
-    const onPress = () => void restoreItem(items[index], index);
+    const onPress = () => void restoreItems([items[index]], index);
     session.app.toastStore.getState().showToast('Removed', { label: 'Undo', onPress });
   },
   pressUndo({ app }) {
