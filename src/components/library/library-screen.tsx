@@ -12,7 +12,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { ALL_SONGS, type SegmentKind } from '@/domain/library/collection';
-import { useStores } from '@/hooks/use-app';
+import { useServices, useStores } from '@/hooks/use-app';
+import { prefetchSearchIndexes } from '@/stores/library/search-query';
 
 import { LocalSegment } from './local-segment';
 import { SearchResults } from './search-results';
@@ -52,9 +53,11 @@ const SegmentContent = memo(function SegmentContent({
 });
 
 export function LibraryScreen(): ReactElement {
+  const { queryClient } = useServices();
+  const { libraryQueries } = useStores();
   const [segment, setSegment] = useState<Segment>('folder');
   const [typedText, setTypedText] = useState('');
-  const hasMusic = Boolean(useQuery(useStores().libraryQueries.getCollection(ALL_SONGS)).data);
+  const hasMusic = Boolean(useQuery(libraryQueries.getCollection(ALL_SONGS)).data);
   const hasOwnTracks = segment === 'device' || segment === 'cloud';
   const isSearchable = hasMusic || hasOwnTracks || typedText !== '';
   const searchText = useDeferredValue(typedText.trim());
@@ -92,6 +95,7 @@ export function LibraryScreen(): ReactElement {
           maxLength={MAX_SEARCH_LENGTH}
           value={typedText}
           onChangeText={setTypedText}
+          onFocus={() => prefetchSearchIndexes(queryClient, libraryQueries)}
         />
       )}
       <ChipGroup options={SEGMENTS} selectedValue={segment} onSelect={selectSegment} />

@@ -16,6 +16,15 @@ interface ListScreenProps<Data> {
   children(data: NonNullable<Data>): ReactElement;
 }
 
+/** Apart from ListScreen, so that opening a sheet or the player does not render the list again. */
+function ScreenCloser(): null {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) closeScreen();
+  }, [isFocused]);
+  return null;
+}
+
 /** Loads the screen of a collection or a playlist, and closes it once that has been deleted. */
 export function ListScreen<Data>({ query, children }: ListScreenProps<Data>): ReactElement {
   const { data, isError, isFetching, refetch } = useQuery({
@@ -23,16 +32,11 @@ export function ListScreen<Data>({ query, children }: ListScreenProps<Data>): Re
     placeholderData: keepPreviousData,
   });
   const paddingTop = useTitleBarHeight();
-  const shouldClose = useIsFocused() && data === null && !isFetching;
-
-  useEffect(() => {
-    if (shouldClose) closeScreen();
-  }, [shouldClose]);
-
   if (data && !isError) return children(data);
   return (
     <View style={{ flex: 1, paddingTop }}>
       <TitleBar isSolid />
+      {data === null && !isFetching && <ScreenCloser />}
       {isError ? <LibraryError onRetry={() => void refetch()} /> : <SkeletonRows />}
     </View>
   );

@@ -1,13 +1,17 @@
-import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useMemo, useState } from 'react';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRow } from '@/components/ui/skeleton-rows';
 import type { CollectionReference } from '@/domain/library/collection';
-import { findMatchingIds, type SearchIndex } from '@/domain/library/search-index';
 import { formatInteger } from '@/domain/text/format';
-import { useStores } from '@/hooks/use-app';
+import { useServices, useStores } from '@/hooks/use-app';
+import {
+  COLLAPSED_MATCH_COUNT,
+  getSearchQuery,
+  type SearchMatches,
+} from '@/stores/library/search-query';
 import { INSETS } from '@/styles/metrics';
 
 import { CollectionRow } from './collection-row';
@@ -17,7 +21,6 @@ import { SelectionMenuButton } from './selection-menu-button';
 import { TrackList } from './track-list';
 
 const LIST_TITLE = 'Search results';
-const COLLAPSED_ROW_COUNT = 3;
 
 function MatchingCollectionRow(reference: CollectionReference): ReactElement {
   const { data: collection } = useQuery(useStores().libraryQueries.getCollection(reference));
@@ -28,26 +31,27 @@ function MatchingCollectionRow(reference: CollectionReference): ReactElement {
 function useCollectionSection(
   kind: 'artist' | 'album',
   title: string,
-  searchText: string,
+  ids: string[],
 ): ReactElement[] {
-  const { data: index } = useQuery(useStores().libraryQueries.getSearchIndex(kind));
   const [isExpanded, setIsExpanded] = useState(false);
-  const ids = index ? findMatchingIds(index, searchText) : [];
   if (ids.length === 0) return [];
 
   const toggleAction = {
     label: isExpanded ? 'Show fewer' : 'Show all',
     onPress: () => setIsExpanded(!isExpanded),
   };
-  const visibleIds = isExpanded ? ids : ids.slice(0, COLLAPSED_ROW_COUNT);
+  const visibleIds = isExpanded ? ids : ids.slice(0, COLLAPSED_MATCH_COUNT);
   return [
     <SectionHeader
       key={kind}
       title={title}
       detail={formatInteger(ids.length)}
-      action={ids.length > COLLAPSED_ROW_COUNT ? toggleAction : undefined}
+      action={ids.length > COLLAPSED_MATCH_COUNT ? toggleAction : undefined}
     />,
-    ...visibleIds.map((id) => <MatchingCollectionRow key={`${kind}/${id}`} kind={kind} id={id} />),
+    // Keyed by index, so that a keystroke updates these rows and does not mount new ones.
+    ...visibleIds.map((id, index) => (
+      <MatchingCollectionRow key={`${kind}/${index}`} kind={kind} id={id} />
+    )),
   ];
 }
 
@@ -62,10 +66,11 @@ function SongsHeader({ trackIds }: { trackIds: string[] }): ReactElement {
   );
 }
 
-function Matches({ index, searchText }: { index: SearchIndex; searchText: string }): ReactElement {
-  const trackIds = useMemo(() => findMatchingIds(index, searchText), [index, searchText]);
-  const artistRows = useCollectionSection('artist', 'Artists', searchText);
-  const albumRows = useCollectionSection('album', 'Albums', searchText);
+// Memoized, so that the previous matches do not render again while the next ones load.
+const Matches = memo(function Matches({ matches }: { matches: SearchMatches }): ReactElement {
+  const { searchText, trackIds, artistIds, albumIds } = matches;
+  const artistRows = useCollectionSection('artist', 'Artists', artistIds);
+  const albumRows = useCollectionSection('album', 'Albums', albumIds);
   const songRows = trackIds.length > 0 ? [<SongsHeader key="songs" trackIds={trackIds} />] : [];
   return (
     <TrackList
@@ -76,13 +81,14 @@ function Matches({ index, searchText }: { index: SearchIndex; searchText: string
       ListEmptyComponent={<NoMatches />}
     />
   );
-}
+});
 
 /** The artists, albums and songs that match `searchText`. */
 export function SearchResults({ searchText }: { searchText: string }): ReactElement {
+  const query = getSearchQuery(useServices().queryClient, useStores().libraryQueries, searchText);
   return (
-    <LibraryQueryView query={useStores().libraryQueries.getSearchIndex('track')}>
-      {(index) => <Matches index={index} searchText={searchText} />}
+    <LibraryQueryView query={{ ...query, placeholderData: keepPreviousData }}>
+      {(matches) => <Matches matches={matches} />}
     </LibraryQueryView>
   );
 }

@@ -1,10 +1,11 @@
 import type { FlashListProps, ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { type ReactElement, useCallback, useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/section-header';
 import type { DiscStart } from '@/domain/library/collection';
 import { useStores } from '@/hooks/use-app';
+import { PREFETCHED_TRACK_COUNT } from '@/stores/library/library-queries';
 
 import { getIndexInset, IndexedList, type IndexProps } from './indexed-list';
 import { TrackRow } from './track-row';
@@ -25,10 +26,18 @@ interface TrackListProps extends IndexProps, Pick<FlashListProps<Row>, Forwarded
   discStarts?: DiscStart[];
 }
 
+const PREFETCH_INTERVAL_ROW_COUNT = PREFETCHED_TRACK_COUNT / 2;
 const NO_ROWS: ReactElement[] = [];
 
 function getRowKey(row: Row): string {
   return typeof row === 'string' ? row : `leading/${row.key}`;
+}
+
+/** Reads ahead of a scroll. A recycled row that had to wait would unmount its views for a skeleton. */
+function TrackPrefetcher({ trackIds, index }: { trackIds: string[]; index: number }): null {
+  const { prefetchTracks } = useStores().libraryQueries;
+  useEffect(() => void prefetchTracks(trackIds, index), [prefetchTracks, trackIds, index]);
+  return null;
 }
 
 /** Tapping a track replaces the queue with the list and starts there. */
@@ -41,7 +50,7 @@ export function TrackList({
   ...listProps
 }: TrackListProps): ReactElement {
   const { playTracks } = useStores().libraryStore.getState();
-  const rows = useMemo(() => [...leadingRows, ...trackIds], [leadingRows, trackIds]);
+  const rows = useMemo(() => (leadingRows as Row[]).concat(trackIds), [leadingRows, trackIds]);
   const playFromTrack = useCallback(
     (trackId: string) => void playTracks(trackIds, origin, trackId),
     [playTracks, trackIds, origin],
@@ -63,6 +72,9 @@ export function TrackList({
           albumArtist={albumArtist}
           onPress={playFromTrack}
         />
+        {trackIndex % PREFETCH_INTERVAL_ROW_COUNT === 0 && (
+          <TrackPrefetcher trackIds={trackIds} index={trackIndex} />
+        )}
       </View>
     );
   }

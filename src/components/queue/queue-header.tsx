@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { MediaCover } from '@/components/player/media-cover';
@@ -48,10 +48,13 @@ interface QueueHeaderProps {
 function UpcomingHeader({ upcomingItems: items, onClear }: QueueHeaderProps): ReactElement {
   const player = useStoreState('playerStore', (state) => state);
   const { data: durationMs = 0 } = useQuery({
-    ...getUpcomingDurationQuery(useServices().database, player),
+    ...getUpcomingDurationQuery(useServices(), player),
     placeholderData: keepPreviousData,
   });
-  const stationCount = items.filter((item) => item.stationId !== null).length;
+  const stationCount = useMemo(
+    () => items.filter((item) => item.stationId !== null).length,
+    [items],
+  );
   const trackCount = items.length - stationCount;
   return (
     <SectionHeader

@@ -6,13 +6,17 @@ import { MediaCover } from '@/components/player/media-cover';
 import { DragHandle } from '@/components/ui/editable-list';
 import { ListRow } from '@/components/ui/list-row';
 import { SkeletonRow } from '@/components/ui/skeleton-rows';
-import { getMediaSubtitle, getMediaTitle } from '@/domain/media';
+import { getMediaSubtitle, getMediaTitle, type Media } from '@/domain/media';
 import type { QueueItem } from '@/domain/queue/queue';
 import { useServices } from '@/hooks/use-app';
-import { getQueuedMediaQuery } from '@/stores/queue/queue-queries';
+import { useTrack } from '@/hooks/use-track';
+import { getQueuedStationQuery } from '@/stores/queue/queue-queries';
 
-export function QueueRow({ item, onPress }: { item: QueueItem; onPress(): void }): ReactElement {
-  const { data: media } = useQuery(getQueuedMediaQuery(useServices().database, item));
+interface RowProps {
+  onPress(): void;
+}
+
+function MediaRow({ media, onPress }: RowProps & { media: Media | null }): ReactElement {
   if (!media) return <SkeletonRow />;
   const title = getMediaTitle(media);
   return (
@@ -25,4 +29,19 @@ export function QueueRow({ item, onPress }: { item: QueueItem; onPress(): void }
       onPress={onPress}
     />
   );
+}
+
+function QueuedTrackRow({ trackId, onPress }: RowProps & { trackId: string }): ReactElement {
+  const track = useTrack(trackId);
+  return <MediaRow media={track && { kind: 'track', track }} onPress={onPress} />;
+}
+
+function QueuedStationRow({ stationId, onPress }: RowProps & { stationId: string }): ReactElement {
+  const { data: media = null } = useQuery(getQueuedStationQuery(useServices(), stationId));
+  return <MediaRow media={media} onPress={onPress} />;
+}
+
+export function QueueRow({ item, onPress }: RowProps & { item: QueueItem }): ReactElement {
+  if (item.trackId !== null) return <QueuedTrackRow trackId={item.trackId} onPress={onPress} />;
+  return <QueuedStationRow stationId={item.stationId} onPress={onPress} />;
 }

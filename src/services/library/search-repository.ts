@@ -1,7 +1,9 @@
 import { createSearchIndex, type SearchIndex } from '@/domain/library/search-index';
 import type { SqlExecutor } from '@/services/database/database';
 
-export type SearchScope = 'track' | 'artist' | 'album';
+export const SEARCH_SCOPES = ['track', 'artist', 'album'] as const;
+
+export type SearchScope = (typeof SEARCH_SCOPES)[number];
 
 // tracksBySearchText orders the tracks of a group by disc and track number.
 const TRACK_GROUPS = `SELECT json_group_array(id) AS ids,

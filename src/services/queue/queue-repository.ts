@@ -129,15 +129,15 @@ export async function selectMedia(
   return row ? { kind: 'station', station: JSON.parse(row.json) as Station } : null;
 }
 
-/** A track counts once for each item that refers to it. */
+/** A track counts each time that it occurs in `trackIds`. */
 export async function selectTotalDurationMs(
   executor: SqlExecutor,
-  items: readonly QueueItem[],
+  trackIds: readonly string[],
 ): Promise<number> {
   const [row] = await executor.selectRows<{ durationMs: number }>(
     `SELECT total(durationMs) AS durationMs
      FROM json_each(?) CROSS JOIN tracks INDEXED BY trackDurations ON tracks.id = value`,
-    [JSON.stringify(items.map((item) => item.trackId))],
+    [JSON.stringify(trackIds)],
   );
   return row?.durationMs ?? 0;
 }

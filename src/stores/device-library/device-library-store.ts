@@ -10,6 +10,7 @@ import {
 import { synchronizeDeviceTracks } from '@/services/device-library/synchronize-device-tracks';
 import {
   createLibraryQuery,
+  createTrackQueries,
   invalidateLibraryQueries,
   type LibraryQuery,
 } from '@/stores/library/library-queries';
@@ -46,7 +47,14 @@ export function createDeviceLibraryStore(
 ): DeviceLibraryStore {
   const { database, deviceLibrary, logger, queryClient, toastStore } = context;
   const { readShownTrack, readRemainingTags } = createDetailReader(context, playerStore);
+  const { prefetchTracks } = createTrackQueries(context);
   const enqueueTask = createTaskQueue();
+
+  async function readTrackList(): Promise<DeviceTrackList> {
+    const list = await selectDeviceTrackList(database);
+    await prefetchTracks(list.trackIds);
+    return list;
+  }
 
   return createStore<DeviceLibraryState>((set) => {
     async function synchronizeTracks(): Promise<void> {
@@ -78,7 +86,7 @@ export function createDeviceLibraryStore(
     return {
       permission: null,
       scan: SCAN_START,
-      trackListQuery: createLibraryQuery(['deviceTracks'], () => selectDeviceTrackList(database)),
+      trackListQuery: createLibraryQuery(['deviceTracks'], readTrackList),
       readShownTrack,
       synchronizeTracks: () => enqueueScan(synchronizeTracks),
 

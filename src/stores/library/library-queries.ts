@@ -25,11 +25,19 @@ import type { StoreContext } from '@/stores/store-context';
 
 const LIBRARY_QUERY_KEY = 'library';
 
+/** On each side of an index. More rows than a screen shows. */
+export const PREFETCHED_TRACK_COUNT = 24;
+
 export type LibraryQuery<Data> = UseQueryOptions<Data>;
 
-/** Cached reads of the library, for useQuery or queryClient.fetchQuery. */
-export interface LibraryQueries {
+export interface TrackQueries {
   getTrack(trackId: string): LibraryQuery<Track | null>;
+  /** Caches the tracks near `index`, so that their rows mount without a skeleton. Never rejects. */
+  prefetchTracks(trackIds: readonly string[], index?: number): Promise<void>;
+}
+
+/** Cached reads of the library, for useQuery or queryClient.fetchQuery. */
+export interface LibraryQueries extends TrackQueries {
   getCollection(reference: CollectionReference): LibraryQuery<Collection | null>;
   getCollections(kind: SegmentKind, order: CollectionOrder): LibraryQuery<Collection[]>;
   getCollectionContents(
@@ -75,7 +83,7 @@ export function updateQueryData<Data>(
     queryClient.setQueryData(queryKey, applyEdit(state.data));
 }
 
-export function createLibraryQueries({ database }: StoreContext): LibraryQueries {
+export function createTrackQueries({ database, queryClient }: StoreContext): TrackQueries {
   // Lists hold only ids. The rows that mount together read their tracks in one statement.
   const trackLoader = new DataLoader(
     (trackIds: readonly string[]) => selectTracks(database, trackIds),
@@ -84,8 +92,26 @@ export function createLibraryQueries({ database }: StoreContext): LibraryQueries
       batchScheduleFn: (dispatchBatch) => queueMicrotask(dispatchBatch),
     },
   );
+
+  function getTrack(trackId: string): LibraryQuery<Track | null> {
+    return createLibraryQuery(['track', trackId], () => trackLoader.load(trackId));
+  }
+
   return {
-    getTrack: (trackId) => createLibraryQuery(['track', trackId], () => trackLoader.load(trackId)),
+    getTrack,
+    async prefetchTracks(trackIds, index = 0) {
+      const startIndex = Math.max(0, index - PREFETCHED_TRACK_COUNT);
+      const nearbyIds = trackIds.slice(startIndex, index + PREFETCHED_TRACK_COUNT);
+      await Promise.all(nearbyIds.map((trackId) => queryClient.prefetchQuery(getTrack(trackId))));
+    },
+  };
+}
+
+export function createLibraryQueries(context: StoreContext): LibraryQueries {
+  const { database } = context;
+  const trackQueries = createTrackQueries(context);
+  return {
+    ...trackQueries,
     getCollection: ({ kind, id }) =>
       createLibraryQuery(['collection', kind, id], () => selectCollection(database, { kind, id })),
     getCollections: (kind, order) =>
@@ -93,9 +119,11 @@ export function createLibraryQueries({ database }: StoreContext): LibraryQueries
         selectCollections(database, kind, order),
       ),
     getCollectionContents: ({ kind, id }, orders) =>
-      createLibraryQuery(['collectionContents', kind, id, orders], () =>
-        selectCollectionContents(database, { kind, id }, orders),
-      ),
+      createLibraryQuery(['collectionContents', kind, id, orders], async () => {
+        const contents = await selectCollectionContents(database, { kind, id }, orders);
+        await trackQueries.prefetchTracks(contents?.trackIds ?? []);
+        return contents;
+      }),
     getTrackCollections: (trackId) =>
       createLibraryQuery(['trackCollections', trackId], () =>
         selectTrackCollections(database, trackId),

@@ -10,6 +10,7 @@ import type { PlaybackController } from './playback-controller';
 import { getListenerSnapshot, isAlarmQueue, type PlayerStateAccess } from './player-state';
 
 const POSITION_SAVE_INTERVAL_MS = 5000;
+const LONG_QUEUE_ITEM_COUNT = 1000;
 
 /** Restores the saved queue, paused, and from then on saves each change. */
 export async function persistPlayer(
@@ -45,7 +46,10 @@ export async function persistPlayer(
   }
 
   function requestSave(): void {
-    if (isSavePending) return;
+    const { status, items } = getState();
+    // Writing a long queue would delay its first sample. The next status requests the save again.
+    const shouldWait = status === 'loading' && items.length >= LONG_QUEUE_ITEM_COUNT;
+    if (isSavePending || shouldWait) return;
     isSavePending = true;
     enqueueTask(saveSnapshot).catch(reportSaveFailure);
   }

@@ -13,6 +13,7 @@ import {
 } from '@/services/playlists/playlist-repository';
 import {
   createLibraryQuery,
+  createTrackQueries,
   invalidateLibraryQueries,
   type LibraryQuery,
 } from '@/stores/library/library-queries';
@@ -37,7 +38,9 @@ export function invalidatePlaylistItems(queryClient: QueryClient, playlistId: st
   invalidateLibraryQueries(queryClient, 'playlistItems', playlistId);
 }
 
-export function createPlaylistQueries({ database }: StoreContext): PlaylistQueries {
+export function createPlaylistQueries(context: StoreContext): PlaylistQueries {
+  const { database } = context;
+  const { prefetchTracks } = createTrackQueries(context);
   return {
     getPlaylists: () => createLibraryQuery(['playlists'], () => selectPlaylists(database)),
     getPlaylist: (playlistId) =>
@@ -45,12 +48,16 @@ export function createPlaylistQueries({ database }: StoreContext): PlaylistQueri
         selectPlaylist(database, playlistId),
       ),
     getTrackIds: (playlistId) =>
-      createLibraryQuery(['playlist', playlistId, 'trackIds'], () =>
-        selectPlaylistTrackIds(database, playlistId),
-      ),
+      createLibraryQuery(['playlist', playlistId, 'trackIds'], async () => {
+        const trackIds = await selectPlaylistTrackIds(database, playlistId);
+        await prefetchTracks(trackIds);
+        return trackIds;
+      }),
     getItems: (playlistId) =>
-      createLibraryQuery(['playlistItems', playlistId], () =>
-        selectPlaylistItems(database, playlistId),
-      ),
+      createLibraryQuery(['playlistItems', playlistId], async () => {
+        const items = await selectPlaylistItems(database, playlistId);
+        await prefetchTracks(items.map(({ trackId }) => trackId));
+        return items;
+      }),
   };
 }

@@ -1,3 +1,5 @@
+import times from 'lodash/times';
+
 import { createTrackInput } from '@/domain/queue/queue';
 import { seedTracks } from '@test/support/library';
 import { advanceTime, getAudibleTitles, getQueuedIds, startPlayback } from '@test/support/playback';
@@ -80,6 +82,12 @@ describe('after a restart', () => {
       shuffle: true,
       repeat: 'all',
     });
+  });
+
+  test('a long queue returns once it has started to play', async () => {
+    const app = await relaunchTestApp(await startPlayback({ tracks: times(1000, String) }));
+
+    expect(getQueuedIds(app)).toHaveLength(1000);
   });
 
   test('playback continues from where it was paused', async () => {
