@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy';
-
 import { getInitialPosition, renumberItems } from '@/domain/ordered-list';
 
 import { getCurrentItem, type Queue, type QueueItem } from './queue';
@@ -52,7 +50,11 @@ export function shuffleAllItems(queue: Queue, shuffleSeed: number): Queue {
 export function restoreOriginalOrder(queue: Queue): Queue {
   if (!queue.shuffle) return queue;
   const currentItem = getCurrentItem(queue);
-  const sortedItems = sortBy(queue.items, (item) => item.originalOrder);
+  const sortedItems = queue.items
+    .slice()
+    .sort(
+      (left, right) => left.originalOrder - right.originalOrder || left.position - right.position,
+    );
   return {
     ...queue,
     items: renumberItems(sortedItems),
