@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
+import { createContext, memo, type ReactElement, use, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import ReorderableList, {
@@ -17,6 +17,7 @@ import { SwipeToRemove } from './swipe-to-remove';
 const DRAG_ACTIVATION_DISTANCE = 6;
 const LIFTED_CELL_STYLE = { opacity: 1 };
 const RENDERED_SCREEN_COUNT = 5;
+const MAX_REMOVED_ITEM_COUNT = 500;
 
 const HANDLE_ACTIONS = [
   { name: 'increment' },
@@ -83,7 +84,12 @@ export function DragHandle({ title }: { title: string }): ReactElement {
   );
 }
 
-function EditableRow({ edits, children }: { edits: RowEdits; children: ReactNode }): ReactElement {
+interface EditableRowProps<Item> extends RowEdits {
+  item: Item;
+  renderRow(item: Item, index: number): ReactElement;
+}
+
+function EditableRow<Item>({ item, renderRow, ...edits }: EditableRowProps<Item>): ReactElement {
   const styles = useStyles();
   const isLifted = useIsActive();
 
@@ -95,9 +101,24 @@ function EditableRow({ edits, children }: { edits: RowEdits; children: ReactNode
   return (
     <SwipeToRemove isEnabled={!isLifted} onRemove={handleRemove}>
       {isLifted && <View style={[StyleSheet.absoluteFill, styles.liftedBackground]} />}
-      <RowEditsContext value={edits}>{children}</RowEditsContext>
+      <RowEditsContext value={edits}>{renderRow(item, edits.index)}</RowEditsContext>
     </SwipeToRemove>
   );
+}
+
+// A scroll then renders only the rows that it adds.
+const MemoizedRow = memo(EditableRow) as typeof EditableRow;
+
+/**
+ * Changes when many items are removed at once, as by "Clear upcoming". A mounted ReorderableList
+ * would make one call to the UI thread for each of them.
+ */
+function useListKey(itemCount: number): number {
+  const [previousCount, setPreviousCount] = useState(itemCount);
+  const [key, setKey] = useState(0);
+  if (itemCount !== previousCount) setPreviousCount(itemCount);
+  if (previousCount - itemCount > MAX_REMOVED_ITEM_COUNT) setKey(key + 1);
+  return key;
 }
 
 type ForwardedProps =
@@ -126,16 +147,15 @@ export function EditableList<Item>({
     () => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
     [],
   );
+  const listKey = useListKey(items.length);
+  const rowProps = { itemCount: items.length, renderRow, onMove, onRemove };
   return (
     <ReorderableList
+      key={listKey}
       {...listProps}
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <EditableRow edits={{ index, itemCount: items.length, onMove, onRemove }}>
-          {renderRow(item, index)}
-        </EditableRow>
-      )}
+      renderItem={({ item, index }) => <MemoizedRow {...rowProps} item={item} index={index} />}
       onReorder={({ from, to }) => onMove(from, to)}
       panGesture={panGesture}
       cellAnimations={LIFTED_CELL_STYLE}

@@ -1,9 +1,18 @@
 import times from 'lodash/times';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { createStylesHook } from '@/hooks/use-theme';
 import { GAPS, INSETS, RADII, SIZES } from '@/styles/metrics';
+
+/** A read that ends within the delay shows no skeleton at all. */
+const DELAYED_FADE_IN = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDelay: 150,
+  animationDuration: 150,
+  animationFillMode: 'backwards',
+} as const;
 
 /** Has the height of the ListRow that replaces it. */
 export function SkeletonRow({ hasArtwork = true }: { hasArtwork?: boolean }): ReactElement {
@@ -21,11 +30,11 @@ export function SkeletonRow({ hasArtwork = true }: { hasArtwork?: boolean }): Re
 
 export function SkeletonRows({ rowCount = 7 }: { rowCount?: number }): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading">
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={DELAYED_FADE_IN}>
       {times(rowCount, (index) => (
         <SkeletonRow key={index} />
       ))}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -14,6 +14,7 @@ import {
 } from '@test/support/faults';
 import { getLibraryCasePath } from '@test/support/fixtures';
 import { listStoredPaths, runImport, selectDirectory } from '@test/support/import';
+import { advanceTime } from '@test/support/playback';
 import { getToastMessage, relaunchTestApp, takeLoggedErrors } from '@test/support/test-app';
 import { exportBackup, restoreBackup } from '@test/support/text-files';
 
@@ -142,7 +143,7 @@ describe('a full database', () => {
         'Music',
       ),
     );
-    await flushPromises();
+    await advanceTime(app);
 
     expect(getNoticeTitles(app)).toEqual(FULL_DISK_TITLES);
   });
