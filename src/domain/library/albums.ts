@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
@@ -82,12 +83,13 @@ function findSharedAlbum(tracks: AlbumTrack[], title: string, folder: string): A
  */
 export function assignAlbums(tracks: AlbumTrack[]): AlbumAssignment[] {
   const title = tracks[0]?.album ?? '';
+  const getOwnAlbum = memoize((artist: string) => createAlbum(title, artist));
   const tracksByFolder = groupBy(tracks, (track) => getAlbumFolder(track.folder));
   return Object.entries(tracksByFolder).flatMap(([folder, folderTracks]) => {
     const sharedAlbum = findSharedAlbum(folderTracks, title, folder);
     return folderTracks.map((track) => {
       const albumArtist = getTaggedAlbumArtist(track);
-      const ownAlbum = createAlbum(title, albumArtist || getPrimaryArtist(track));
+      const ownAlbum = getOwnAlbum(albumArtist || getPrimaryArtist(track));
       return { trackId: track.id, album: albumArtist ? ownAlbum : (sharedAlbum ?? ownAlbum) };
     });
   });

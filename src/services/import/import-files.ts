@@ -8,6 +8,7 @@ import type { SqlExecutor } from '@/services/database/database';
 import { selectLocalTracksByHash, updateTrack } from '@/services/library/track-repository';
 import { saveFileLyrics } from '@/services/lyrics/lyrics-repository';
 
+import { type AudioCopier, createAudioCopier } from './audio-copier';
 import { createAudioFileFinder } from './audio-file-finder';
 import type { ImportResult } from './import-result';
 import { type ImportContext, importSidecar } from './import-sidecar';
@@ -52,10 +53,12 @@ async function stageAudioFile(
   context: ImportContext,
   task: ImportTask,
   batch: ImportBatch,
+  audioCopier: AudioCopier,
 ): Promise<ImportResult> {
   const { file } = task;
   try {
-    const { contentHash, stagedImport } = await stageImport(context, task, batch);
+    const stagingPath = await audioCopier.takeNextCopy();
+    const { contentHash, stagedImport } = await stageImport(context, task, stagingPath, batch);
     context.audioFileFinder.addSelectedFile({ ...file, contentHash });
     if (!stagedImport) return { outcome: 'skipped', file };
     batch.stagedImports.push(stagedImport);
@@ -118,15 +121,18 @@ export async function importFiles(
   options: ImportOptions,
 ): Promise<void> {
   const context = { ...services, audioFileFinder: createAudioFileFinder(services.database) };
+  const audioFiles = tasks.filter(({ kind }) => kind === 'audio').map(({ file }) => file);
+  const audioCopier = createAudioCopier(services.fileStorage, audioFiles);
   let taskIndex = 0;
   while (taskIndex < tasks.length && !options.signal.aborted) {
     const batch: ImportBatch = { stagedImports: [], stageCover: createCoverStager(context) };
     const results = await runBatch(context, getBatchTasks(tasks, taskIndex), options, (task) =>
       task.kind === 'audio'
-        ? stageAudioFile(context, task, batch)
+        ? stageAudioFile(context, task, batch, audioCopier)
         : importSidecar(context, task.kind, task.file),
     );
     options.onBatchEnd(await commitBatch(context, batch.stagedImports, results));
     taskIndex += results.length;
   }
+  await audioCopier.discardLookahead();
 }

@@ -1,21 +1,18 @@
 import compact from 'lodash/compact';
 
-import { ImportError, MAX_IMPORT_BYTE_COUNT } from '@/domain/import/import-error';
-import type { ImportTask, PickedFile } from '@/domain/import/import-plan';
+import type { ImportTask } from '@/domain/import/import-plan';
 import { interpretTags } from '@/domain/import/interpret-tags';
 import type { Lyrics } from '@/domain/lyrics/lyrics';
 import { NEW_TRACK_DEFAULTS, type Track } from '@/domain/track';
 import type { AppServices } from '@/services/app-services';
-import { type FileStorage, readStoredFile } from '@/services/files/file-storage';
-import { hasFreeSpace } from '@/services/files/free-space';
-import {
-  createStagingPath,
-  type LibraryStorage,
-  type StagedFile,
-} from '@/services/library/library-storage';
+import { readStoredFile } from '@/services/files/file-storage';
+import { type LibraryStorage, type StagedFile } from '@/services/library/library-storage';
 import { createTrackId } from '@/services/library/track-id';
-import { selectLocalTracksByHash } from '@/services/library/track-repository';
-import { readMetadata } from '@/services/metadata/read-metadata';
+import {
+  selectLocalPathByHash,
+  selectLocalTracksByHash,
+} from '@/services/library/track-repository';
+import { type FileMetadata, readMetadata } from '@/services/metadata/read-metadata';
 
 import type { StageCover } from './stage-artwork';
 
@@ -43,35 +40,19 @@ export interface ImportBatch {
   stageCover: StageCover;
 }
 
-async function copyPickedFile(
-  fileStorage: FileStorage,
-  file: PickedFile,
-  stagingPath: string,
-): Promise<void> {
-  if (file.byteCount === 0) throw new ImportError('empty');
-  if (file.byteCount > MAX_IMPORT_BYTE_COUNT) throw new ImportError('tooLarge');
-  if (!(await hasFreeSpace(fileStorage, file.byteCount))) throw new ImportError('noSpace');
-  try {
-    await fileStorage.copyFile(file.uri, stagingPath);
-  } catch (error) {
-    const reason = (await hasFreeSpace(fileStorage, 0)) ? 'unreadable' : 'noSpace';
-    throw new ImportError(reason, { cause: error });
-  }
+interface AudioCopy {
+  stagingPath: string;
+  contentHash: string;
+  metadata: FileMetadata;
 }
 
 async function stageNewTrack(
-  services: ImportServices,
+  { scheduler }: ImportServices,
   { file, coverFile }: ImportTask,
-  stagingPath: string,
-  contentHash: string,
+  { stagingPath, contentHash, metadata }: AudioCopy,
   stageCover: StageCover,
 ): Promise<StagedImport> {
-  const { fileStorage, scheduler } = services;
-  const { rawTags, properties, replayGain, lyrics, artwork } = await readStoredFile(
-    fileStorage,
-    stagingPath,
-    readMetadata,
-  );
+  const { rawTags, properties, replayGain, lyrics, artwork } = metadata;
   const stagedArtwork = await stageCover(artwork, coverFile);
   const track: Track = {
     ...NEW_TRACK_DEFAULTS,
@@ -93,34 +74,37 @@ async function stageNewTrack(
 }
 
 /**
- * Copies a file to the staging directory and reads it. `stagedImport` is null if the content is
+ * Reads the task's copy at `stagingPath`. `stagedImport` is null if the content is
  * already in the library or in the batch. Only a StagedImport leaves a file behind.
  */
 export async function stageImport(
   services: ImportServices,
   task: ImportTask,
+  stagingPath: string,
   { stagedImports, stageCover }: ImportBatch,
 ): Promise<{ contentHash: string; stagedImport: StagedImport | null }> {
   const { database, fileStorage } = services;
-  const stagingPath = createStagingPath();
   let stagedImport: StagedImport | null = null;
   try {
-    await copyPickedFile(fileStorage, task.file, stagingPath);
-    const contentHash = await fileStorage.hashFile(stagingPath);
+    // A native thread hashes the file while JavaScript reads its tags.
+    const [contentHash, metadata] = await Promise.all([
+      fileStorage.hashFile(stagingPath),
+      readStoredFile(fileStorage, stagingPath, readMetadata),
+    ]);
     const isInBatch = stagedImports.some((staged) => staged.contentHash === contentHash);
     if (isInBatch) return { contentHash, stagedImport };
 
-    const existingTracks = await selectLocalTracksByHash(database, contentHash);
-    const existingPath = existingTracks[0]?.uri;
-    if (existingPath === undefined) {
-      stagedImport = await stageNewTrack(services, task, stagingPath, contentHash, stageCover);
+    const existingPath = await selectLocalPathByHash(database, contentHash);
+    if (existingPath === null) {
+      const copy = { stagingPath, contentHash, metadata };
+      stagedImport = await stageNewTrack(services, task, copy, stageCover);
     } else if (!(await fileStorage.hasFile(existingPath))) {
       stagedImport = {
         contentHash,
         stagedFiles: [{ stagingPath, path: existingPath }],
         newTracks: [],
         lyrics: null,
-        restoredTracks: existingTracks,
+        restoredTracks: await selectLocalTracksByHash(database, contentHash),
       };
     }
     return { contentHash, stagedImport };

@@ -1,6 +1,7 @@
 // Adds and removes tracks, and keeps albums and collection totals consistent with them.
 import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
 
 import { type AlbumTrack, assignAlbums } from '@/domain/library/albums';
 import type { CollectionIdentity, CollectionReference } from '@/domain/library/collection';
@@ -52,7 +53,7 @@ async function reassignAlbums(
      FROM json_each(?) WHERE tracks.id = value ->> 0`,
     [JSON.stringify(rows)],
   );
-  return assignments.flatMap(({ album }) => getAlbumCollections(album));
+  return uniq(assignments.map(({ album }) => album)).flatMap(getAlbumCollections);
 }
 
 /** Runs `writeTracks`, then updates every album and collection that `changedTracks` affect. */

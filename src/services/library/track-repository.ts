@@ -27,6 +27,8 @@ const TRACK_COLUMNS = `
   sampleCount, bitDepth, bitrateKbps, segmentStartSample, imageSampleCount, trackGainDb, trackPeak,
   albumGainDb, albumPeak`;
 
+const HAS_LOCAL_CONTENT = `contentHash = ? AND source = 'local'`;
+
 export async function selectTracksWhere(
   executor: SqlExecutor,
   condition: string,
@@ -65,7 +67,16 @@ export function selectLocalTracksByHash(
   executor: SqlExecutor,
   contentHash: string,
 ): Promise<Track[]> {
-  return selectTracksWhere(executor, `contentHash = ? AND source = 'local'`, [contentHash]);
+  return selectTracksWhere(executor, HAS_LOCAL_CONTENT, [contentHash]);
+}
+
+export async function selectLocalPathByHash(
+  executor: SqlExecutor,
+  contentHash: string,
+): Promise<string | null> {
+  const sql = `SELECT uri FROM tracks WHERE ${HAS_LOCAL_CONTENT}`;
+  const [row] = await executor.selectRows<Pick<Track, 'uri'>>(sql, [contentHash]);
+  return row?.uri ?? null;
 }
 
 export function updateTrack(
