@@ -21,7 +21,8 @@ export function preventClicksAfterDrag(): void {
   addEventListener(
     'click',
     (event) => {
-      const isDrag = event.pointerType === 'mouse' && Math.abs(event.clientX - pressX) > MAX_CLICK_DISTANCE;
+      const isDrag =
+        event.pointerType === 'mouse' && Math.abs(event.clientX - pressX) > MAX_CLICK_DISTANCE;
       if (isDrag) event.stopPropagation();
     },
     { capture: true },

@@ -83,7 +83,9 @@ test('a track without lyrics has no lyrics button', async () => {
 
   await pressButton('Next');
 
-  await waitFor(() => expect(screen.queryByRole('button', { name: /lyrics/ })).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /lyrics/ })).not.toBeOnTheScreen(),
+  );
 });
 
 test('hiding the lyrics brings back the artwork', async () => {

@@ -54,7 +54,7 @@ export function RootLayout(): ReactElement {
             screenOptions={({ route }) => getScreenOptions(route.name, isMotionReduced)}
           />
           <RingingPresenter />
-<ToastTimer />
+          <ToastTimer />
         </ThemeProvider>
       </ThemeContext>
     </GestureHandlerRootView>

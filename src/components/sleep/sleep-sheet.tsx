@@ -74,15 +74,9 @@ export function SleepSheet(): ReactElement {
 
   const footer = (
     <ButtonRow>
-      {enabled && (
-        <Button variant="secondary" label="Turn off" onPress={cancelTimer} />
-      )}
+      {enabled && <Button variant="secondary" label="Turn off" onPress={cancelTimer} />}
       {!isCountingDown && (
-        <Button
-          icon="moon"
-          label={enabled ? 'Restart' : 'Start'}
-          onPress={handleStart}
-        />
+        <Button icon="moon" label={enabled ? 'Restart' : 'Start'} onPress={handleStart} />
       )}
     </ButtonRow>
   );

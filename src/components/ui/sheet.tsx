@@ -91,7 +91,12 @@ export function Sheet({
 
   return (
     <GestureHandlerRootView>
-      <Pressable aria-hidden tabIndex={-1} onPress={showPrompt ?? closeScreen} style={styles.scrim} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={showPrompt ?? closeScreen}
+        style={styles.scrim}
+      />
       <KeyboardAvoidingView
         role="dialog"
         aria-modal
