@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 
 import type {
@@ -35,7 +36,7 @@ export async function refreshCollections(
     const members = `libraryTracks AS track WHERE ${MEMBERSHIP_CONDITIONS[kind as CollectionKind]}`;
     // The unary plus keeps SQLite from walking the index of every track's cover.
     const coverColumn = kind === 'all' ? 'artworkPath' : '+artworkPath';
-    const parameters = [kind, JSON.stringify(kindReferences.map(({ id }) => id))];
+    const parameters = [kind, JSON.stringify(uniq(kindReferences.map(({ id }) => id)))];
     await transaction.executeStatement(
       `UPDATE collections AS collection SET
          (trackCount, durationMs, addedAt, year) = (

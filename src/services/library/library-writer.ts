@@ -13,10 +13,9 @@ import {
 import { getIdentityKey } from '@/domain/text/normalize';
 import type { Track } from '@/domain/track';
 import type { SqlExecutor } from '@/services/database/database';
-import { insertRows, JSON_VALUES, selectIds } from '@/services/database/json-sql';
+import { insertRows, JSON_VALUES, selectJson } from '@/services/database/json-sql';
 
 import { insertCollections, refreshCollections } from './collection-writer';
-import { addOrphanCandidates } from './orphan-files';
 
 type ChangedTrack = Pick<Track, 'folder' | 'artist' | 'album' | 'genre'>;
 
@@ -56,10 +55,11 @@ async function reassignAlbums(
   return uniq(assignments.map(({ album }) => album)).flatMap(getAlbumCollections);
 }
 
-/** Runs `writeTracks`, then updates every album and collection that `changedTracks` affect. */
+/** Runs `writeTracks`, then updates the albums of `changedTracks` and the totals of `references`. */
 async function applyTrackChange(
   transaction: SqlExecutor,
   changedTracks: readonly ChangedTrack[],
+  references: readonly CollectionReference[],
   writeTracks: () => Promise<void>,
 ): Promise<void> {
   const albumKeys = compact([...new Set(changedTracks.map(({ album }) => album))]).map(
@@ -67,17 +67,25 @@ async function applyTrackChange(
   );
   const previousReferences = await selectAlbumReferences(transaction, albumKeys);
   await writeTracks();
-  const collections = [
-    ...changedTracks.flatMap(getTrackCollections),
-    ...(await reassignAlbums(transaction, albumKeys)),
-  ];
-  await insertCollections(transaction, collections);
-  await refreshCollections(transaction, [...previousReferences, ...collections]);
+  const albumCollections = await reassignAlbums(transaction, albumKeys);
+  await insertCollections(transaction, albumCollections);
+  await refreshCollections(transaction, [
+    ...references,
+    ...previousReferences,
+    ...albumCollections,
+  ]);
 }
 
-export function insertTracks(transaction: SqlExecutor, tracks: readonly Track[]): Promise<void> {
+export async function insertTracks(
+  transaction: SqlExecutor,
+  tracks: readonly Track[],
+): Promise<void> {
   const rows = tracks.map((track) => ({ ...track, ...getTrackIndex(track) }));
-  return applyTrackChange(transaction, tracks, () => insertRows(transaction, 'tracks', rows));
+  const collections = tracks.flatMap(getTrackCollections);
+  await insertCollections(transaction, collections);
+  await applyTrackChange(transaction, tracks, collections, () =>
+    insertRows(transaction, 'tracks', rows),
+  );
 }
 
 /** Run this in LibraryStorage.commitChange, which then deletes the files. */
@@ -85,21 +93,26 @@ export async function deleteTracks(
   transaction: SqlExecutor,
   trackIds: readonly string[],
 ): Promise<void> {
-  const parameters = [JSON.stringify(trackIds)];
+  // Ids are random, whereas rowids let each statement read the table's pages once, in order.
+  const rowIds = await selectJson<number[]>(
+    transaction,
+    `SELECT json_group_array(rowid) AS json FROM tracks WHERE id IN ${JSON_VALUES}`,
+    [JSON.stringify(trackIds)],
+  );
+  const deletedTracks = `tracks WHERE rowid IN ${JSON_VALUES}`;
+  const parameters = [JSON.stringify(rowIds)];
   const tracks = await transaction.selectRows<ChangedTrack>(
-    `SELECT DISTINCT folder, artist, album, genre FROM tracks WHERE id IN ${JSON_VALUES}`,
+    `SELECT DISTINCT folder, artist, album, genre FROM ${deletedTracks}`,
     parameters,
   );
-  const paths = await selectIds(
-    transaction,
-    `WITH deletedTracks AS (
-       SELECT source, downloaded, uri, artworkPath FROM tracks WHERE id IN ${JSON_VALUES})
-     SELECT uri AS id FROM deletedTracks WHERE source = 'local' OR downloaded
+  await transaction.executeStatement(
+    `WITH deletedTracks AS (SELECT source, downloaded, uri, artworkPath FROM ${deletedTracks})
+     INSERT OR IGNORE INTO orphanCandidates
+     SELECT uri FROM deletedTracks WHERE source = 'local' OR downloaded
      UNION SELECT artworkPath FROM deletedTracks WHERE artworkPath NOT NULL`,
     parameters,
   );
-  await addOrphanCandidates(transaction, paths);
-  await applyTrackChange(transaction, tracks, () =>
-    transaction.executeStatement(`DELETE FROM tracks WHERE id IN ${JSON_VALUES}`, parameters),
+  await applyTrackChange(transaction, tracks, tracks.flatMap(getTrackCollections), () =>
+    transaction.executeStatement(`DELETE FROM ${deletedTracks}`, parameters),
   );
 }
