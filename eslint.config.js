@@ -40,7 +40,6 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'no-nested-ternary': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',
         {
@@ -86,6 +85,11 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-restricted-imports': ['error', { patterns: APP_IMPORT_RESTRICTIONS }],
     },
+  },
+  {
+    // This rule walks the whole import graph for each file, so it covers only what ships.
+    files: ['{src,modules,functions/src}/**/*.{ts,tsx}'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   LAYERS.map(createLayerConfig),
 ]);
