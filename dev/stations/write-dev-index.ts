@@ -1,4 +1,4 @@
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import { DEV_SERVER_ORIGIN } from '@dev/backend/emulator-environment';
 import { loadCatalogue, MISSING_DUMP_MESSAGE } from '@functions/stations/catalogue/load-catalogue';
 import { writeStationIndex } from '@functions/stations/index-files';
@@ -13,7 +13,7 @@ export function writeDevStationIndex(directory: string): void {
   writeStationIndex(directory, createStationIndex([...devStations, ...(catalogue ?? [])]));
   console.log(
     catalogue
-      ? `Radio has ${devStations.length} dev stations and ${formatCount(catalogue.length, 'catalogue station')}.`
+      ? `Radio has ${devStations.length} dev stations and ${formatQuantity(catalogue.length, 'catalogue station')}.`
       : `Radio has only its ${devStations.length} dev stations. ${MISSING_DUMP_MESSAGE}`,
   );
 }

@@ -1,7 +1,7 @@
 import {
   formatAudioProperties,
   formatByteCount,
-  formatCount,
+  formatQuantity,
   formatDuration,
   formatPlaybackTime,
 } from '@/domain/text/format';
@@ -10,7 +10,7 @@ test.each([
   [1, '1 song'],
   [1284, '1,284 songs'],
 ])('a count of %d is "%s"', (count, expectedText) => {
-  expect(formatCount(count, 'song')).toBe(expectedText);
+  expect(formatQuantity(count, 'song')).toBe(expectedText);
 });
 
 test.each([

@@ -11,7 +11,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { DEFAULT_ALARM } from '@/domain/alarm/alarm';
 import { formatAlarmSummary } from '@/domain/alarm/alarm-labels';
 import { getNextRingTime } from '@/domain/alarm/fire-times';
-import { formatCount, formatDate, formatInteger } from '@/domain/text/format';
+import { formatQuantity, formatDate, formatInteger } from '@/domain/text/format';
 import { useStores } from '@/hooks/use-app';
 import { useClock } from '@/hooks/use-clock';
 import type { Backup } from '@/stores/backup/backup-file';
@@ -32,9 +32,13 @@ function BackupContents({ backup }: { backup: Backup }): ReactElement {
       <CardRow
         icon="heart-outline"
         title="Favourites"
-        value={formatCount(favouriteCount, 'song')}
+        value={formatQuantity(favouriteCount, 'song')}
       />
-      <CardRow icon="flame-outline" title="Play counts" value={formatCount(playedCount, 'song')} />
+      <CardRow
+        icon="flame-outline"
+        title="Play counts"
+        value={formatQuantity(playedCount, 'song')}
+      />
       <CardRow icon="radio-outline" title="Stations" value={formatInteger(stations.length)} />
       <CardRow
         icon="options-outline"

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import { useStores, useStoreState } from '@/hooks/use-app';
 
 import { UploadChoiceRow } from './upload-choice-row';
@@ -47,7 +47,7 @@ function UploadChoices({ trackIds, selectedIds, onChange }: UploadChoicesProps):
       />
       <SectionHeader
         title="On this phone"
-        detail={formatCount(matchingIds.length, 'song')}
+        detail={formatQuantity(matchingIds.length, 'song')}
         action={matchingIds.length > 0 ? selectAllAction : undefined}
       />
       <FlashList
@@ -90,7 +90,7 @@ export function UploadSheet(): ReactElement {
   const submitButton = (
     <Button
       icon="cloud-upload-outline"
-      label={`Upload ${formatCount(selectedIds.size, 'song')}`}
+      label={`Upload ${formatQuantity(selectedIds.size, 'song')}`}
       onPress={() => (isSignedIn ? startUpload([...selectedIds]) : router.push('/sign-in'))}
     />
   );

@@ -7,7 +7,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { CLOUD_FAILURES } from '@/domain/cloud/cloud-error';
 import { CLOUD_LIMITS } from '@/domain/cloud/cloud-file';
 import { formatPartialByteCount } from '@/domain/cloud/transfer-job';
-import { formatByteCount, formatCount } from '@/domain/text/format';
+import { formatByteCount, formatQuantity } from '@/domain/text/format';
 import { useStoreState } from '@/hooks/use-app';
 import { GAPS, INSETS } from '@/styles/metrics';
 
@@ -27,7 +27,7 @@ export function UsageMeter(): ReactElement {
           {` of ${formatByteCount(quotaByteCount)} used`}
         </AppText>
         <AppText variant="subtitle" color="secondaryText">
-          {usage ? formatCount(usage.fileCount, 'file') : 'Checking…'}
+          {usage ? formatQuantity(usage.fileCount, 'file') : 'Checking…'}
         </AppText>
       </View>
       <ProgressBar

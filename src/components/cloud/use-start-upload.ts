@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { closeScreen } from '@/components/ui/navigation';
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import { useStores } from '@/hooks/use-app';
 
 /** Returns a function that queues uploads from a sheet. A free user's jobs wait for the purchase. */
@@ -11,6 +11,6 @@ export function useStartUpload(): (trackIds: readonly string[]) => void {
     uploadStore.getState().addJobs(trackIds);
     if (!entitlementStore.getState().premium) return router.replace('/premium');
     closeScreen();
-    toastStore.getState().showToast(`Uploading ${formatCount(trackIds.length, 'song')}`);
+    toastStore.getState().showToast(`Uploading ${formatQuantity(trackIds.length, 'song')}`);
   };
 }

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { TextButton } from '@/components/ui/text-button';
 import { isDeviceMedia } from '@/domain/device-library/device-item';
 import { createTrackInput } from '@/domain/queue/queue';
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import { useStores, useStoreState } from '@/hooks/use-app';
 import { GAPS, INSETS } from '@/styles/metrics';
 
@@ -47,7 +47,7 @@ export function DeviceListHeader({ trackIds, onRetry }: DeviceListHeaderProps): 
       <View style={styles.text}>
         <View style={styles.line}>
           <AppText role="heading" variant="heading">
-            {formatCount(trackIds.length, 'song')}
+            {formatQuantity(trackIds.length, 'song')}
           </AppText>
           {isDeviceTrack && (
             <Badge tone="accent" icon="information-circle" label="EQ not available" />

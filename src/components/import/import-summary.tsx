@@ -6,7 +6,7 @@ import { CountTile, CountTileRow } from '@/components/ui/count-tile';
 import { Cover } from '@/components/ui/cover';
 import { ListRow } from '@/components/ui/list-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { formatCount, formatInteger } from '@/domain/text/format';
+import { formatQuantity, formatInteger } from '@/domain/text/format';
 import {
   getProcessedCount,
   getProgressPercent,
@@ -24,7 +24,7 @@ export function ImportSummary({ progress }: { progress: ImportProgress }): React
             {formatInteger(getProcessedCount(progress))}
           </AppText>
           <AppText variant="callout" color="secondaryText" style={styles.flexibleText}>
-            of {formatCount(progress.totalCount, 'file')}
+            of {formatQuantity(progress.totalCount, 'file')}
           </AppText>
           <AppText variant="label" color="secondaryText" isTabular>
             {percent}%

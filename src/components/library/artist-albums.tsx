@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/section-header';
 import type { Collection } from '@/domain/library/collection';
-import { formatCount, joinDetails } from '@/domain/text/format';
+import { formatQuantity, joinDetails } from '@/domain/text/format';
 
 import { AlbumTile, TILE_LIST_INSET } from './album-tile';
 
@@ -18,7 +18,7 @@ interface ArtistAlbumsProps {
 /** An album on which the artist is only a guest names its own artist. */
 function getCaption(album: Collection, artistId: string): string {
   if (album.parentId !== artistId) return album.subtitle;
-  return joinDetails(album.year?.toString(), formatCount(album.trackCount, 'song'));
+  return joinDetails(album.year?.toString(), formatQuantity(album.trackCount, 'song'));
 }
 
 export function ArtistAlbums({ artistId, albums }: ArtistAlbumsProps): ReactElement {

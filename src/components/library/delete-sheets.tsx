@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import type { Collection } from '@/domain/library/collection';
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import type { Track } from '@/domain/track';
 import { useStores } from '@/hooks/use-app';
 import { useRouteParams } from '@/hooks/use-route-params';
@@ -21,7 +21,7 @@ function getTrackMessage({ cloudKey }: Track): string {
 
 function getCollectionMessage({ kind, trackCount }: Collection): string {
   const location = kind === 'folder' ? 'in this folder and its subfolders' : 'on this album';
-  return `${formatCount(trackCount, 'song')} ${location} ${CONSEQUENCE} This can’t be undone.`;
+  return `${formatQuantity(trackCount, 'song')} ${location} ${CONSEQUENCE} This can’t be undone.`;
 }
 
 export function DeleteTrackSheet(): ReactElement {
@@ -52,7 +52,7 @@ export function DeleteCollectionSheet(): ReactElement {
         <ConfirmSheet
           title={`Delete “${collection.title}”?`}
           message={getCollectionMessage(collection)}
-          confirmLabel={`Delete ${formatCount(collection.trackCount, 'song')}`}
+          confirmLabel={`Delete ${formatQuantity(collection.trackCount, 'song')}`}
           onConfirm={() => closeSheetAndRun(() => deleteList(reference))}
         />
       )}

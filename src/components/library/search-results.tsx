@@ -9,7 +9,7 @@ import { formatInteger } from '@/domain/text/format';
 import { useServices, useStores } from '@/hooks/use-app';
 import {
   COLLAPSED_MATCH_COUNT,
-  getSearchQuery,
+  getSearchResultsQuery,
   type SearchMatches,
 } from '@/stores/library/search-query';
 import { INSETS } from '@/styles/metrics';
@@ -85,7 +85,11 @@ const Matches = memo(function Matches({ matches }: { matches: SearchMatches }): 
 
 /** The artists, albums and songs that match `searchText`. */
 export function SearchResults({ searchText }: { searchText: string }): ReactElement {
-  const query = getSearchQuery(useServices().queryClient, useStores().libraryQueries, searchText);
+  const query = getSearchResultsQuery(
+    useServices().queryClient,
+    useStores().libraryQueries,
+    searchText,
+  );
   return (
     <LibraryQueryView query={{ ...query, placeholderData: keepPreviousData }}>
       {(matches) => <Matches matches={matches} />}

@@ -14,7 +14,7 @@ import {
   type BuiltInPlaylistId,
   createPlaylistReference,
 } from '@/domain/playlists/playlist';
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import { useStores } from '@/hooks/use-app';
 import { ThemeContext } from '@/providers/theme-context';
 import { ARTWORK_THEME } from '@/styles/colors';
@@ -69,7 +69,7 @@ function BuiltInTile({ id }: { id: BuiltInPlaylistId }): ReactElement {
           {name}
         </AppText>
         <AppText variant="subtitle" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {playlist ? formatCount(playlist.trackCount, 'song') : ' '}
+          {playlist ? formatQuantity(playlist.trackCount, 'song') : ' '}
         </AppText>
       </View>
     </Touchable>

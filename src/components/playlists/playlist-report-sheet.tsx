@@ -12,7 +12,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
 import { describeOmittedEntry } from '@/domain/m3u/entry-labels';
 import type { OmittedEntry } from '@/domain/m3u/match-entries';
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import type { PlaylistImportReport } from '@/stores/playlists/playlist-file-actions';
 import { GAPS, INSETS, SIZES } from '@/styles/metrics';
 
@@ -65,7 +65,7 @@ function ReportHeader({ report }: { report: PlaylistImportReport }): ReactElemen
         </CountTileRow>
         {repeatedCount > 0 && (
           <AppText variant="subtitle" color="tertiaryText">
-            {formatCount(repeatedCount, 'repeat')} skipped: a playlist holds each song once.
+            {formatQuantity(repeatedCount, 'repeat')} skipped: a playlist holds each song once.
           </AppText>
         )}
       </View>

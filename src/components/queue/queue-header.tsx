@@ -8,7 +8,7 @@ import { PlayingIndicator } from '@/components/ui/playing-indicator';
 import { SectionHeader } from '@/components/ui/section-header';
 import { getMediaSubtitle, getMediaTitle } from '@/domain/media';
 import type { QueueItem } from '@/domain/queue/queue';
-import { formatCount, formatTrackTotals, joinDetails } from '@/domain/text/format';
+import { formatQuantity, formatTrackTotals, joinDetails } from '@/domain/text/format';
 import { useServices, useStoreState } from '@/hooks/use-app';
 import { createStylesHook } from '@/hooks/use-theme';
 import { getUpcomingDurationQuery } from '@/stores/queue/queue-queries';
@@ -61,7 +61,7 @@ function UpcomingHeader({ upcomingItems: items, onClear }: QueueHeaderProps): Re
       title="Up next"
       detail={joinDetails(
         trackCount > 0 && formatTrackTotals({ trackCount, durationMs }),
-        stationCount > 0 && formatCount(stationCount, 'station'),
+        stationCount > 0 && formatQuantity(stationCount, 'station'),
       )}
       action={{ label: 'Clear upcoming', onPress: onClear }}
     />

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { SearchField } from '@/components/ui/search-field';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { EMPTY_STATION_SEARCH, MAX_STATION_QUERY_LENGTH } from '@/domain/radio/station-search';
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import { useStores, useStoreState } from '@/hooks/use-app';
 import { useBackButton } from '@/hooks/use-back-button';
 import { isShowingResults } from '@/stores/radio/station-search-store';
@@ -23,7 +23,7 @@ function StationSearchField(): ReactElement {
   return (
     <SearchField
       label="Search stations"
-      placeholder={`Search ${totalCount ? formatCount(totalCount, 'station') : 'stations'}`}
+      placeholder={`Search ${totalCount ? formatQuantity(totalCount, 'station') : 'stations'}`}
       maxLength={MAX_STATION_QUERY_LENGTH}
       value={query}
       onChangeText={(text) => updateSearch({ query: text })}

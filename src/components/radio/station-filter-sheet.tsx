@@ -16,7 +16,7 @@ import {
   STATION_FILTER_NAMES,
   type StationFilterName,
 } from '@/domain/radio/station-search';
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import { useStores, useStoreState } from '@/hooks/use-app';
 import { useRouteParams } from '@/hooks/use-route-params';
 import type { FilterChoice } from '@functions/stations/station-api-types';
@@ -38,7 +38,7 @@ function ChoiceRow({
       title={getFilterValueLabel(filter, choice.value)}
       detail={
         <AppText variant="subtitle" color="secondaryText" isTabular>
-          {formatCount(choice.stationCount, 'station')}
+          {formatQuantity(choice.stationCount, 'station')}
         </AppText>
       }
       onPress={() => {

@@ -9,7 +9,7 @@ import { SkeletonRows } from '@/components/ui/skeleton-rows';
 import { TabScrollView } from '@/components/ui/tab-screen';
 import { TextButton } from '@/components/ui/text-button';
 import { getSearchTitle, hasFilters } from '@/domain/radio/station-search';
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import { useStores, useStoreState } from '@/hooks/use-app';
 import { INSETS, SIZES } from '@/styles/metrics';
 
@@ -24,7 +24,7 @@ function ResultSummary({ totalCount }: { totalCount: number | null }): ReactElem
   return (
     <View style={styles.summary}>
       <AppText aria-live="polite" variant="label" color="secondaryText">
-        {totalCount === null ? 'Searching…' : formatCount(totalCount, 'station')}
+        {totalCount === null ? 'Searching…' : formatQuantity(totalCount, 'station')}
       </AppText>
       {isFiltered && <TextButton isCompact label="Clear filters" onPress={clearFilters} />}
     </View>

@@ -1,4 +1,4 @@
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 
 /** One line of the readiness card, in the listener's words. */
 export interface ReadinessCheck {
@@ -17,7 +17,7 @@ export function checkPlaylist(playlist: AlarmPlaylist | null): ReadinessCheck {
     return { result: 'failed', text: 'The playlist was deleted, so the tone will play' };
   const trackCount = playlist.trackIds.length;
   if (trackCount > 0)
-    return { result: 'passed', text: `${formatCount(trackCount, 'song')} ready to play` };
+    return { result: 'passed', text: `${formatQuantity(trackCount, 'song')} ready to play` };
   return {
     result: 'failed',
     text: 'The playlist has no song that the alarm can use, so the tone will play. Device Library songs are skipped.',

@@ -1,6 +1,6 @@
 import upperFirst from 'lodash/upperFirst';
 
-import { formatByteCount, formatCount, joinDetails } from '@/domain/text/format';
+import { formatByteCount, formatQuantity, joinDetails } from '@/domain/text/format';
 
 import { CLOUD_FAILURES, type CloudFailureReason } from './cloud-error';
 
@@ -46,8 +46,8 @@ export function createQueuedJob(trackId: string): TransferJob {
 export function summarizeJobs(kind: TransferKind, jobs: readonly TransferJob[]): string {
   const errors = jobs.flatMap(({ error }) => error ?? []);
   const lastError = errors.at(-1);
-  if (!lastError) return `${formatCount(jobs.length, 'song')} ${kind}ed`;
-  return `${formatCount(errors.length, 'song')} couldn’t be ${kind}ed. ${CLOUD_FAILURES[lastError].message}`;
+  if (!lastError) return `${formatQuantity(jobs.length, 'song')} ${kind}ed`;
+  return `${formatQuantity(errors.length, 'song')} couldn’t be ${kind}ed. ${CLOUD_FAILURES[lastError].message}`;
 }
 
 /** Omits a unit that the total repeats: the "26" of "26 of 41 MB". */

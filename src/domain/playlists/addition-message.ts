@@ -1,4 +1,4 @@
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 
 export interface AdditionCounts {
   requestedCount: number;
@@ -11,7 +11,7 @@ export function getAdditionMessage(
   { requestedCount, addedCount }: AdditionCounts,
 ): string {
   if (addedCount > 0 || requestedCount === 0) {
-    return `${formatCount(addedCount, 'song')} added to ${name}`;
+    return `${formatQuantity(addedCount, 'song')} added to ${name}`;
   }
   return requestedCount === 1 ? `Already in ${name}` : `0 songs added: all are already in ${name}`;
 }

@@ -1,4 +1,4 @@
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 
 /** A fault in stored data, what the app did about it and what the listener can do. */
 export interface Notice {
@@ -20,7 +20,7 @@ export const INTERRUPTED_MIGRATION_NOTICE: Notice = {
 export function createInterruptedImportNotice(fileCount: number): Notice {
   return {
     title: 'An import was interrupted',
-    message: `Duskdial closed while importing ${formatCount(fileCount, 'file')}. Start the same import again to add what’s missing: songs that you already have are skipped.`,
+    message: `Duskdial closed while importing ${formatQuantity(fileCount, 'file')}. Start the same import again to add what’s missing: songs that you already have are skipped.`,
   };
 }
 

@@ -22,7 +22,7 @@ export function formatInteger(value: number): string {
 }
 
 /** "1 song", "1,284 songs". */
-export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
+export function formatQuantity(count: number, noun: string, pluralNoun = `${noun}s`): string {
   return `${formatInteger(count)} ${count === 1 ? noun : pluralNoun}`;
 }
 
@@ -77,5 +77,8 @@ export const SUPPORTED_FORMAT_LABELS = AUDIO_FORMATS.map(getFormatLabel);
 /** "8 songs · 34 min". */
 export function formatTrackTotals(totals: { trackCount: number; durationMs: number }): string {
   const { trackCount, durationMs } = totals;
-  return joinDetails(formatCount(trackCount, 'song'), durationMs > 0 && formatDuration(durationMs));
+  return joinDetails(
+    formatQuantity(trackCount, 'song'),
+    durationMs > 0 && formatDuration(durationMs),
+  );
 }

@@ -15,7 +15,7 @@ import {
   type TransferJob,
   type TransferKind,
 } from '@/domain/cloud/transfer-job';
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import { deleteJobs, saveJobs, selectJobs } from '@/services/cloud/transfer-repository';
 import { selectTrack } from '@/services/library/track-repository';
 import type { StoreContext } from '@/stores/store-context';
@@ -158,7 +158,7 @@ export function createTransferStore(
     setState({ jobs: new Map([...entries, ...getState().jobs]) });
     const queuedCount = getQueuedJobs().length;
     if (isEnabled && queuedCount > 0) {
-      showToast(`Resuming ${formatCount(queuedCount, `interrupted ${kind}`)}`);
+      showToast(`Resuming ${formatQuantity(queuedCount, `interrupted ${kind}`)}`);
     }
     void runQueuedJobs();
   }

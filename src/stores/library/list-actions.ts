@@ -1,6 +1,6 @@
 import type { ListReference, TitledListReference } from '@/domain/library/list-reference';
 import { createTrackInput, type QueueInput } from '@/domain/queue/queue';
-import { formatCount } from '@/domain/text/format';
+import { formatQuantity } from '@/domain/text/format';
 import { selectVideoTrackIds } from '@/services/library/track-repository';
 import type { PlayerStore } from '@/stores/player/player-store';
 import type { StoreContext } from '@/stores/store-context';
@@ -53,7 +53,7 @@ export function createListActions(
     try {
       const trackIds = await readTrackIds(list);
       if (trackIds.length === 0) return showError(`${list.title} has no songs to play.`);
-      if (toastSuffix) showToast(`${formatCount(trackIds.length, 'song')} ${toastSuffix}`);
+      if (toastSuffix) showToast(`${formatQuantity(trackIds.length, 'song')} ${toastSuffix}`);
       await queueInput(createTrackInput(trackIds, list.title));
     } catch (error) {
       reportReadFailure(error);
@@ -80,7 +80,7 @@ export function createListActions(
       try {
         const trackIds = await resolveList(list);
         const isDeleted = await deleteTracks(trackIds);
-        if (isDeleted) showToast(`${formatCount(trackIds.length, 'song')} deleted`);
+        if (isDeleted) showToast(`${formatQuantity(trackIds.length, 'song')} deleted`);
       } catch (error) {
         reportReadFailure(error);
       }

@@ -21,7 +21,7 @@ export function prefetchSearchIndexes(queryClient: QueryClient, queries: Library
 }
 
 /** Resolves once the first rows are cached too, so that a keystroke shows no skeletons. */
-export function getSearchQuery(
+export function getSearchResultsQuery(
   queryClient: QueryClient,
   queries: LibraryQueries,
   searchText: string,
