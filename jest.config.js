@@ -6,6 +6,9 @@ const ESM_PACKAGES = [
   ...['jose', '@peculiar', 'asn1js'],
 ];
 
+// `npm run test:android` runs every screen test on the Android preset, not only these.
+const ANDROID_TEST_NAMES = '{device-library,expo-alarm-notifier,import,library,shell}';
+
 const MODULE_NAME_MAPPER = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@(assets|dev|modules|test)/(.*)$': '<rootDir>/$1/$2',
@@ -23,6 +26,8 @@ function createTransformConfig(platform) {
   };
   return {
     moduleNameMapper: MODULE_NAME_MAPPER,
+    // Jest's sandbox makes each read of a global slow, which matters in loops over samples.
+    sandboxInjectedGlobals: ['Math'],
     modulePathIgnorePatterns: ['<rootDir>/build/'],
     transform: { [SOURCE_PATTERN]: ['babel-jest', babelOptions] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
@@ -31,12 +36,12 @@ function createTransformConfig(platform) {
   };
 }
 
-function createScreenProject(platform) {
+function createScreenProject(platform, namePattern) {
   return {
     ...createTransformConfig(platform),
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+    testMatch: [`<rootDir>/test/screens/${namePattern}.test.{ts,tsx}`],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
@@ -61,7 +66,7 @@ module.exports = {
       displayName: 'ape',
       testMatch: ['<rootDir>/test/ape/**/*.test.ts'],
     },
-    createScreenProject('ios'),
-    createScreenProject('android'),
+    createScreenProject('ios', '*'),
+    createScreenProject('android', ANDROID_TEST_NAMES),
   ],
 };
