@@ -7,7 +7,7 @@ const ESM_PACKAGES = [
 ];
 
 // `npm run test:android` runs every screen test on the Android preset, not only these.
-const ANDROID_TEST_NAMES = '{device-library,expo-alarm-notifier,import,library,shell}';
+const ANDROID_PATH_PATTERN = '{device-library,expo-alarm-notifier,import,library,shell}';
 
 const MODULE_NAME_MAPPER = {
   '^@/(.*)$': '<rootDir>/src/$1',
@@ -36,12 +36,12 @@ function createTransformConfig(platform) {
   };
 }
 
-function createScreenProject(platform, namePattern) {
+function createScreenProject(platform, pathPattern) {
   return {
     ...createTransformConfig(platform),
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: [`<rootDir>/test/screens/${namePattern}.test.{ts,tsx}`],
+    testMatch: [`<rootDir>/test/screens/${pathPattern}.test.{ts,tsx}`],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
@@ -66,7 +66,7 @@ module.exports = {
       displayName: 'ape',
       testMatch: ['<rootDir>/test/ape/**/*.test.ts'],
     },
-    createScreenProject('ios', '*'),
-    createScreenProject('android', ANDROID_TEST_NAMES),
+    createScreenProject('ios', '**/*'),
+    createScreenProject('android', ANDROID_PATH_PATTERN),
   ],
 };
